@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
+
+from prelift.core.enums import Language
+from prelift.core.schemas import Name, Schema, SingleLine
+
+# Syntax only. EmailStr refuses internal domains such as .local, which warehouses use.
+_EMAIL_PATTERN = r"^[\w.!#$%&'*+/=?^`{|}~-]+@[\w-]+(\.[\w-]+)+$"
+
+Email = Annotated[
+    str, StringConstraints(to_lower=True, max_length=254, pattern=_EMAIL_PATTERN), SingleLine
+]
+NewPassword = Annotated[str, Field(min_length=8, max_length=128, repr=False)]
+
+
+class SignUpRequest(Schema):
+    email: Email
+    password: NewPassword
+    display_name: Name
+    language: Language
+
+
+class SignInRequest(Schema):
+    email: Email
+    password: str = Field(min_length=1, max_length=128, repr=False)
+
+
+class AuthToken(Schema):
+    token: str

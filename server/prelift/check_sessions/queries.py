@@ -1,0 +1,43 @@
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from prelift.auth.identity import MemberContext
+from prelift.core.errors import NotFoundError
+from prelift.models import AnswerRow, CheckSessionRow, PhotoRow
+
+
+def build_visibility_condition(member: MemberContext) -> ColumnElement[bool]:
+    """A manager sees the organisation's checks, and a driver only their own."""
+    is_in_organisation = col(CheckSessionRow.org_id) == member.org_id
+    if member.is_manager:
+        return is_in_organisation
+    return is_in_organisation & (col(CheckSessionRow.driver_id) == member.user_id)
+
+
+async def get_visible_session(
+    database: AsyncSession, member: MemberContext, session_id: UUID
+) -> CheckSessionRow:
+    statement = select(CheckSessionRow).where(
+        CheckSessionRow.id == session_id, build_visibility_condition(member)
+    )
+    session = (await database.exec(statement)).first()
+    if session is None:
+        raise NotFoundError(f"Session {session_id} does not exist")
+    return session
+
+
+async def list_answers(database: AsyncSession, session_id: UUID) -> Sequence[AnswerRow]:
+    return (await database.exec(select(AnswerRow).where(AnswerRow.session_id == session_id))).all()
+
+
+async def list_photos(database: AsyncSession, session_ids: Collection[UUID]) -> Sequence[PhotoRow]:
+    statement = (
+        select(PhotoRow)
+        .where(col(PhotoRow.session_id).in_(session_ids))
+        .order_by(col(PhotoRow.sort_index))
+    )
+    return (await database.exec(statement)).all()

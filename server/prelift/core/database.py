@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
+from contextlib import contextmanager
+from typing import Annotated, Any
+
+from fastapi import Depends, Request
+from sqlalchemy import insert
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_SIZE = 10
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses the address itself, so libpq options such as sslmode work.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": database_url},
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
+    async with request.app.state.session_factory() as database:
+        yield database
+
+
+# Handlers commit before they return, so a failed commit is never answered with 200.
+Database = Annotated[AsyncSession, Depends(open_database_session, scope="function")]
+
+
+async def insert_rows(
+    database: AsyncSession, table: type[SQLModel], rows: Sequence[Mapping[str, Any]]
+) -> None:
+    """Insert `rows` with one executemany, without the cost of ORM instances."""
+    if rows:
+        connection = await database.connection()
+        await connection.execute(insert(table), rows)
+
+
+@contextmanager
+def translate_violations(errors_by_constraint: Mapping[str, Exception]) -> Iterator[None]:
+    """Raise the mapped error for a violated constraint. Unlike a prior SELECT, this cannot race."""
+    try:
+        yield
+    except IntegrityError as error:
+        constraint_name = getattr(error.driver_exception, "constraint_name", "")
+        if constraint_name in errors_by_constraint:
+            raise errors_by_constraint[constraint_name] from None
+        raise

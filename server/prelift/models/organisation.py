@@ -1,0 +1,30 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Field, SQLModel
+
+from prelift.core.enums import Language, Role
+from prelift.core.time import get_current_time
+from prelift.models.base import create_enum_type
+
+
+class OrganisationRow(SQLModel, table=True):
+    __tablename__ = "organisations"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    name: str
+    invite_code: str = Field(unique=True)
+    languages: list[Language] = Field(sa_type=ARRAY(create_enum_type(Language)))
+    time_zone: str
+    created_at: datetime = Field(default_factory=get_current_time)
+
+
+class MemberRow(SQLModel, table=True):
+    __tablename__ = "members"
+
+    # The primary key limits a user to one membership.
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id")
+    org_id: UUID = Field(foreign_key="organisations.id", index=True)
+    role: Role = Field(sa_type=create_enum_type(Role))
+    active: bool = True
