@@ -1,0 +1,16 @@
+// Expo types every undeclared environment variable as `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    API_PORT?: string;
+    APP_IDENTIFIER?: string;
+    APP_PORT?: string;
+    BUILD_NUMBER?: string;
+    CHROMIUM_PATH?: string;
+    DATABASE_URL?: string;
+    E2E_PORT?: string;
+    EXPO_PUBLIC_API_URL?: string;
+    GOOGLE_SERVICES_JSON?: string;
+    GOOGLE_SERVICES_PLIST?: string;
+    PATH?: string;
+  }
+}
