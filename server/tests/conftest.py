@@ -30,6 +30,7 @@ def database_url(alembic_config):
     )
     execute_sql(maintenance_url, f"CREATE DATABASE {database_name}")
     try:
+        execute_sql(maintenance_url, f"ALTER DATABASE {database_name} SET synchronous_commit = off")
         with pytest.MonkeyPatch.context() as patch:
             patch.setenv("DATABASE_URL", test_url)
             command.upgrade(alembic_config, "head")

@@ -1,6 +1,7 @@
 """A token is a JWT that names a TokenRow. The row holds the expiry, and deleting it revokes."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -43,11 +44,16 @@ class UnauthenticatedError(ApiError):
         super().__init__(401, ErrorCode.UNAUTHENTICATED, detail)
 
 
+@cache
+def _load_key(jwt_secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(jwt_secret.get_secret_value(), _ALGORITHM)
+
+
 def issue_token(database: AsyncSession, user_id: UUID, jwt_secret: SecretStr) -> str:
     row = TokenRow(user_id=user_id, expires_at=get_current_time() + TOKEN_LIFETIME)
     database.add(row)
     claims = {"jti": str(row.id), "sub": str(user_id)}
-    return jwt.encode(claims, jwt_secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_key(jwt_secret), _ALGORITHM)
 
 
 async def revoke_token(database: AsyncSession, token_id: UUID) -> None:
@@ -57,7 +63,7 @@ async def revoke_token(database: AsyncSession, token_id: UUID) -> None:
 async def authenticate_token(database: AsyncSession, token: str, jwt_secret: SecretStr) -> Identity:
     """Resolve `token` with one query. At most once a day, also commit its renewed expiry."""
     try:
-        token_id = UUID(jwt.decode(token, jwt_secret.get_secret_value(), [_ALGORITHM])["jti"])
+        token_id = UUID(jwt.decode(token, _load_key(jwt_secret), [_ALGORITHM])["jti"])
     except (jwt.InvalidTokenError, KeyError, ValueError):
         raise UnauthenticatedError("The bearer token is invalid") from None
 

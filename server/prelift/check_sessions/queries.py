@@ -30,6 +30,11 @@ async def get_visible_session(
     return session
 
 
+async def is_session_stored(database: AsyncSession, session_id: UUID) -> bool:
+    statement = select(CheckSessionRow.id).where(CheckSessionRow.id == session_id)
+    return (await database.exec(statement)).first() is not None
+
+
 async def list_answers(database: AsyncSession, session_id: UUID) -> Sequence[AnswerRow]:
     return (await database.exec(select(AnswerRow).where(AnswerRow.session_id == session_id))).all()
 

@@ -4,8 +4,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
 from prelift.check_sessions.first_upload import DuplicateSessionError, insert_session
+from prelift.check_sessions.queries import is_session_stored
 from prelift.check_sessions.repeat_upload import merge_session
 from prelift.check_sessions.schemas import SessionReceipt, SessionUpload
+from prelift.check_sessions.validation import PassRuleError
 from prelift.checklists.snapshots import get_snapshot
 from prelift.core.errors import ApiError, ErrorCode, NotFoundError
 from prelift.models import MemberRow
@@ -21,6 +23,10 @@ async def store_session(
         return await insert_session(database, sender, driver_id, upload, snapshot.questions)
     except DuplicateSessionError:
         await database.rollback()
+    except PassRuleError:
+        # A repeat is judged together with the stored answers and photos.
+        if not await is_session_stored(database, upload.id):
+            raise
     return await merge_session(database, sender, driver_id, upload, snapshot.questions)
 
 

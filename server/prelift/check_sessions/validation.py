@@ -11,6 +11,12 @@ from prelift.core.errors import ApiError, ErrorCode, InvalidInputError
 from prelift.questions.schemas import SnapshotQuestion
 
 
+class PassRuleError(ApiError):
+    def __init__(self, outcome: Outcome) -> None:
+        detail = f"The answers do not pass: {outcome}"
+        super().__init__(422, ErrorCode.PASS_RULE_VIOLATED, detail, ["state"])
+
+
 def evaluate_upload(
     upload: SessionUpload, questions: Sequence[SnapshotQuestion], photo_question_ids: Sequence[UUID]
 ) -> SessionState:
@@ -32,7 +38,5 @@ def evaluate_upload(
     if upload.state is SessionState.ABANDONED and not upload.unlock_confirmed:
         return SessionState.ABANDONED
     if outcome is not Outcome.PASSED:
-        raise ApiError(
-            422, ErrorCode.PASS_RULE_VIOLATED, f"The answers do not pass: {outcome}", ["state"]
-        )
+        raise PassRuleError(outcome)
     return SessionState.PASSED

@@ -12,7 +12,7 @@ PASSWORD_HASH = argon2.using(rounds=1, memory_cost=8, parallelism=1).hash(PASSWO
 
 
 class ApiUser:
-    """A signed-in caller. `request` returns the response; the verbs assert success and return JSON."""
+    """A signed-in caller. `get`, `post`, `patch` and `delete` assert success and return JSON."""
 
     def __init__(self, client, token, user_id=None, email=None):
         self.client = client

@@ -1,6 +1,7 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
 from functools import cached_property
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 from tests.support.api import create_user
 
@@ -70,6 +71,12 @@ class OrganisationFixture:
     @property
     def truck_path(self):
         return f"/trucks/{self.truck['id']}"
+
+    def format_midnight(self, **offset):
+        """Return the start of the organisation's current day, moved by timedelta(**offset)."""
+        zone = ZoneInfo(self.record["timeZone"])
+        midnight = datetime.combine(datetime.now(zone), time.min, zone)
+        return (midnight + timedelta(**offset)).isoformat()
 
     def add_driver(self, display_name="Second Driver"):
         driver = create_user(self.client, display_name)

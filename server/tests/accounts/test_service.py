@@ -1,0 +1,42 @@
+from tests.support.api import create_user, parse_error
+from tests.support.organisation import ORGANISATION
+
+
+def test_new_account_has_no_membership(client):
+    account = create_user(client).get("/me")
+    assert (account["membership"], account["organisation"]) == (None, None)
+
+
+def test_drivers_account_has_the_organisation_without_its_invite_code(org):
+    assert org.driver.get("/me") == {
+        "id": org.driver.id,
+        "email": org.driver.email,
+        "displayName": "Dan Driver",
+        "language": "en",
+        "membership": {"role": "driver", "active": True},
+        "organisation": {"id": org.record["id"], **ORGANISATION},
+    }
+
+
+def test_deactivated_member_can_read_that_state(org, run_sql):
+    run_sql("UPDATE members SET active = false WHERE user_id = $1", org.driver.id)
+    assert org.driver.get("/me")["membership"] == {"role": "driver", "active": False}
+
+
+def test_update_changes_only_the_given_fields(org):
+    account = org.driver.get("/me")
+    org.driver.patch("/me", {"language": "tr"})
+    assert org.driver.get("/me") == {**account, "language": "tr"}
+
+
+def test_display_name_is_cleaned(client):
+    account = create_user(client).patch("/me", {"displayName": " Zoe\u0308\0 \n Novak\ud83d"})
+    assert account["displayName"] == "Zoë Novak"
+
+
+def test_deleting_the_sign_in_data_keeps_the_checks(org, run_sql):
+    org.upload_check()
+    run_sql("DELETE FROM credentials WHERE user_id = $1", org.driver.id)
+
+    assert parse_error(org.driver.request("GET", "/me")) == (401, "unauthenticated")
+    assert org.manager.list_values("/history", "driver")[0]["displayName"] == "Dan Driver"
