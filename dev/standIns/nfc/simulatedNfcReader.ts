@@ -4,6 +4,7 @@ import {
   type NfcConnection,
   type NfcConnectOptions,
   NfcFailure,
+  type NfcFailureReason,
   type NfcReader,
 } from '@/services/nfc/nfcReader';
 
@@ -22,6 +23,11 @@ interface NfcReaderState {
   lastErrorMessage: string | null;
 }
 
+interface TagRequest {
+  resolve: (connection: NfcConnection) => void;
+  reject: (failure: NfcFailure) => void;
+}
+
 export class SimulatedNfcReader implements NfcReader {
   readonly store = createStore<NfcReaderState>(() => ({
     availability: 'enabled',
@@ -30,7 +36,7 @@ export class SimulatedNfcReader implements NfcReader {
     lastErrorMessage: null,
   }));
   /** Served one at a time in insertion order, as the device adapter does. */
-  private readonly requests = new Set<(connection: NfcConnection) => void>();
+  private readonly requests = new Set<TagRequest>();
 
   get isWaiting(): boolean {
     return this.store.getState().isWaiting;
@@ -46,12 +52,9 @@ export class SimulatedNfcReader implements NfcReader {
     if (signal.aborted) throw new NfcFailure('cancelled');
 
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => {
-        if (!this.requests.delete(resolve)) return;
-        this.publishState(this.isConnected);
-        reject(new NfcFailure('cancelled'));
-      });
-      this.requests.add(resolve);
+      const request = { resolve, reject };
+      signal.addEventListener('abort', () => this.rejectRequest(request, 'cancelled'));
+      this.requests.add(request);
       this.publishState(this.isConnected);
     });
   }
@@ -61,9 +64,10 @@ export class SimulatedNfcReader implements NfcReader {
     if (this.store.getState().availability === 'disabled') this.setAvailability('enabled');
   }
 
-  /** Applies to subsequent `connect` calls. */
   setAvailability(availability: NfcAvailability): void {
     this.store.setState({ availability });
+    if (availability === 'enabled') return;
+    this.requests.forEach((request) => this.rejectRequest(request, availability));
   }
 
   /** Resolves when a `connect` call waits for a tag. */
@@ -73,9 +77,9 @@ export class SimulatedNfcReader implements NfcReader {
 
   /** Presents `tag` to the waiting `connect` call, and resolves when the connection is closed. */
   async tap(tag: SimulatedTag, options: TapOptions = {}): Promise<void> {
-    const [resolveRequest] = this.requests;
-    if (!resolveRequest || this.isConnected) throw new Error('No connect call waits for a tag');
-    this.requests.delete(resolveRequest);
+    const [request] = this.requests;
+    if (!request || this.isConnected) throw new Error('No connect call waits for a tag');
+    this.requests.delete(request);
     this.publishState(true);
 
     return new Promise((resolveTap) => {
@@ -84,8 +88,14 @@ export class SimulatedNfcReader implements NfcReader {
         this.publishState(false);
         resolveTap();
       });
-      resolveRequest(connection);
+      request.resolve(connection);
     });
+  }
+
+  private rejectRequest(request: TagRequest, reason: NfcFailureReason): void {
+    if (!this.requests.delete(request)) return;
+    this.publishState(this.isConnected);
+    request.reject(new NfcFailure(reason));
   }
 
   private publishState(isConnected: boolean): void {

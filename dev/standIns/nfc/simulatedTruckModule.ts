@@ -74,7 +74,12 @@ export class SimulatedTruckModule implements SimulatedTag {
   }
 
   setAcknowledgeMode(acknowledgeMode: AcknowledgeMode): void {
-    this.store.setState({ acknowledgeMode });
+    this.restoreState({ ...this.store.getState(), acknowledgeMode });
+  }
+
+  /** Also resumes a pending acknowledgement. */
+  restoreState(state: TruckModuleState): void {
+    this.store.setState(state);
     this.scheduleAcknowledgement();
   }
 
