@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '@dev/scripts/environment';
+
+import { APP_PORT, HOST, RUN_DIRECTORY } from './settings';
+
+const exportDirectory = path.join(RUN_DIRECTORY, 'app');
+const canSkipExport =
+  process.env.E2E_SKIP_EXPORT === '1' && existsSync(path.join(exportDirectory, 'index.html'));
+
+if (!canSkipExport) {
+  execFileSync(
+    process.execPath,
+    [EXPO_CLI_PATH, 'export', 'dev', '--platform', 'web', '--output-dir', exportDirectory],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: EXPO_ENVIRONMENT,
+      stdio: 'inherit',
+    },
+  );
+}
+
+createServer(sirv(exportDirectory, { single: true })).listen(APP_PORT, HOST);

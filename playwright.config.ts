@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './dev/scripts/chromium';
+import { API_URL, APP_PORT, APP_URL } from './e2e/support/settings';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  outputDir: `test-results/${APP_PORT}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 15_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: [
+    { name: 'API', command: 'npx tsx e2e/support/serveApi.ts', url: `${API_URL}/health` },
+    { name: 'App', command: 'npx tsx e2e/support/serveApp.ts', url: APP_URL, timeout: 600_000 },
+  ],
+});
