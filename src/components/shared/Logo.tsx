@@ -1,0 +1,20 @@
+import Forklift from 'lucide-react-native/icons/forklift';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Gradient } from '@/components/ui';
+import { colors, shadows } from '@/theme';
+
+export function Logo({ size = 96 }: { size?: number }): ReactElement {
+  return (
+    <Gradient style={[styles.logo, { width: size, height: size, borderRadius: size * 0.28 }]}>
+      <View aria-hidden>
+        <Forklift size={size * 0.56} color={colors.textInverse} strokeWidth={1.8} />
+      </View>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows.primary },
+});

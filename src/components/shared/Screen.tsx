@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/theme';
+
+import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
+import { useScrollOverflow } from './useScrollOverflow';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
+interface ScrollScreenProps {
+  children: ReactNode;
+  footer?: ReactNode;
+  /** "plain" is white, for forms and prompts. "cards" is tinted, so that cards stand out. */
+  variant?: 'plain' | 'cards';
+  onRefresh?: RefreshHandler;
+}
+
+/** A title bar, scrolling content and fixed actions. */
+export function Screen({
+  children,
+  footer,
+  variant,
+  onRefresh,
+  ...headerProps
+}: ScrollScreenProps & ScreenHeaderProps): ReactElement {
+  return (
+    <ScrollScreen
+      header={<ScreenHeader {...headerProps} />}
+      footer={footer}
+      variant={variant}
+      onRefresh={onRefresh}
+    >
+      {children}
+    </ScrollScreen>
+  );
+}
+
+/** A Screen with a header of its own. A new `contentKey` scrolls back to the top. */
+export function ScrollScreen({
+  header,
+  contentKey,
+  children,
+  footer,
+  variant = 'plain',
+  onRefresh,
+}: ScrollScreenProps & { header: ReactNode; contentKey?: string }): ReactElement {
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const bottomPadding = useBottomPadding();
+  return (
+    <ScreenFrame
+      footer={footer}
+      hasFooterDivider={isOverflowing}
+      backgroundColor={variant === 'plain' ? colors.surface : colors.background}
+    >
+      {header}
+      <ScrollView
+        key={contentKey}
+        {...measurementProps}
+        ref={scrollViewRef}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.container}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, { paddingBottom: footer ? spacing.md : bottomPadding }]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+});

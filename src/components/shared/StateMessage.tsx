@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, Text } from '@/components/ui';
+import { colors, spacing, type Tone } from '@/theme';
+
+import { useAnnouncement } from './useAnnouncement';
+import { useIsCompact } from './useIsCompact';
+
+export interface StateMessageProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  /** What to do next. */
+  message: string;
+  /** A button. */
+  children?: ReactNode;
+}
+
+/** An empty or error state, centred in the space that it gets. */
+export function StateMessage({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: StateMessageProps): ReactElement {
+  const isCompact = useIsCompact();
+  useAnnouncement(title);
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 'lg' : 'xl'} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color={colors.textSecondary} isCentered>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.md,
+  },
+  compact: { gap: spacing.md, paddingVertical: spacing.sm, paddingHorizontal: 0 },
+  texts: { alignSelf: 'stretch', gap: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { heights, radii, spacing, type Tone, tones } from '@/theme';
+
+import { Text } from './Text';
+
+const defaultIcons: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface BannerProps {
+  /** The message text. */
+  children: ReactNode;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  onPress?: () => void;
+}
+
+export function Banner({
+  children,
+  title,
+  tone = 'info',
+  icon: Icon = defaultIcons[tone],
+  onPress,
+}: BannerProps): ReactElement {
+  const { foreground, background } = tones[tone];
+  const style = [styles.banner, { backgroundColor: background }];
+  const content = (
+    <>
+      <Icon size={20} color={foreground} />
+      <View style={styles.message}>
+        {!!title && (
+          <Text variant="bodyStrong" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'caption' : 'notice'} color={foreground}>
+          {children}
+        </Text>
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, styles.pressable, pressed && styles.pressed]}
+    >
+      {content}
+      <ChevronRight size={20} color={foreground} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1 },
+  pressable: { minHeight: heights.target },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, typography } from '@/theme';
+
+type TextVariant = keyof typeof typography;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: string;
+  isCentered?: boolean;
+}
+
+/** Large type scales less, so that a long word still fits a narrow phone at 200% text size. */
+const MAXIMUM_FONT_SIZE = 36;
+
+export function Text({
+  variant = 'body',
+  color = colors.text,
+  isCentered = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAXIMUM_FONT_SIZE / typography[variant].fontSize}
+      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}
+
+export function Caption(props: TextProps): ReactElement {
+  return <Text variant="caption" color={colors.textSecondary} {...props} />;
+}

@@ -1,0 +1,29 @@
+export { Badge, BadgeRow } from './Badge';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip, ChipRow } from './Chip';
+export { Field, FieldError } from './Field';
+export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
+export { FormInput } from './FormInput';
+export { Gradient } from './Gradient';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { Input } from './Input';
+export { ListCard, ListRow, RowContent } from './ListRow';
+export {
+  ReducedMotionProvider,
+  useAnimatedTarget,
+  usePulseScale,
+  useReducedMotion,
+} from './motion';
+export { NumberTile } from './NumberTile';
+export { type Option, OptionRow, OptionSheet } from './OptionSheet';
+export { ProgressBar } from './ProgressBar';
+export { SearchField } from './SearchField';
+export { SectionHeading } from './SectionHeading';
+export { SegmentedControl } from './SegmentedControl';
+export { SelectField } from './SelectField';
+export { Sheet } from './Sheet';
+export { SwitchRow } from './SwitchRow';
+export { Caption, Text } from './Text';
