@@ -37,7 +37,8 @@ export function createHttpClient(baseUrl: string, credential: ApiCredential | nu
 
   async function fetchResponse(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     try {
-      return await instance.request({ ...config, headers: await getHeaders() });
+      const headers = { ...config.headers, ...(await getHeaders()) };
+      return await instance.request({ ...config, headers });
     } catch {
       // The axios error holds the token and the body, so it must not reach a crash report.
       throw new NetworkError(`No response to a ${config.method ?? 'GET'} request`);

@@ -1,0 +1,52 @@
+import type { Language, SignInRequest } from '@/api/schema';
+import { abandonSession } from '@/domain/checkSession';
+import { refreshAccount } from '@/sync/accountRefresh';
+
+import { type Runtime, synchronizeWithServer } from './runtime';
+
+export async function signIn(runtime: Runtime, request: SignInRequest): Promise<void> {
+  const { token } = await runtime.services.createApiClient(null).signIn(request);
+  await signInWithToken(runtime, token);
+}
+
+export async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
+  const { services, stores } = runtime;
+  const credential = { getToken: async () => token, onUnauthorized: () => undefined };
+  const account = await services.createApiClient(credential).getAccount();
+  const credentialId = services.createUuid();
+  await services.tokenStorage.setToken(credentialId, token);
+  await stores.account.updateState((state) => ({
+    ...state,
+    signedIn: { credentialId, account },
+    credentials: [...state.credentials, { id: credentialId, userId: account.id }],
+    // On a shared phone each user gets their own language, unless they have just chosen one.
+    language: state.isLanguageUnsent ? state.language : account.language,
+  }));
+  void synchronizeWithServer(runtime);
+}
+
+/** Works offline. The upload queue revokes the token once the user's results are sent. */
+export async function signOut(runtime: Runtime): Promise<void> {
+  const { services, stores } = runtime;
+  const userId = stores.account.getAccount()?.id;
+  const now = services.clock.getTime();
+  await stores.sessions.forceUpdateOfAllSessions((session) =>
+    session.driverId === userId ? abandonSession(session, 'cancelled', now) : session,
+  );
+  await stores.account.forceStateUpdate((state) => ({
+    ...state,
+    signedIn: null,
+    isLanguageUnsent: false,
+  }));
+  void runtime.uploadQueue.sendPending();
+}
+
+export async function changeLanguage(runtime: Runtime, language: Language): Promise<void> {
+  await runtime.stores.account.forceStateUpdate((state) => ({
+    ...state,
+    language,
+    isLanguageUnsent: true,
+  }));
+  // If this fails, the next refresh sends the language.
+  await Promise.allSettled([refreshAccount(runtime)]);
+}
