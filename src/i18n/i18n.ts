@@ -14,14 +14,7 @@ import { initReactI18next } from 'react-i18next';
 import type { Language } from '@/api/schema';
 import { isLanguage } from '@/domain/languages';
 
-import { de } from './locales/de';
-import { en } from './locales/en';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
-}
+import { translationOptions } from './resources';
 
 /** The first supported language among the phone's preferences. */
 export function getDeviceLanguage(): Language {
@@ -31,11 +24,4 @@ export function getDeviceLanguage(): Language {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, de: { translation: de } },
-  lng: getDeviceLanguage(),
-  fallbackLng: 'en',
-  initAsync: false,
-  // React renders text as text. The PDF templates escape it themselves.
-  interpolation: { escapeValue: false },
-});
+void i18n.use(initReactI18next).init({ ...translationOptions, lng: getDeviceLanguage() });
