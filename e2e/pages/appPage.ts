@@ -16,7 +16,7 @@ export class AppPage {
 
   constructor(
     readonly device: Device,
-    language: Language = 'en',
+    readonly language: Language = 'en',
   ) {
     this.page = device.page;
     this.t = translations.getFixedT(language);

@@ -173,6 +173,7 @@ describe('after a shutdown', () => {
   test('the pending lock can be completed from home after a restart', async () => {
     const device = await openCheckRunner();
     await pressButton('NO');
+    device.truck.lockedOut = true;
 
     await restartApp(device);
     await pressButton(/Last check/);
