@@ -39,7 +39,8 @@ async def merge_session(
     photo_question_ids += [photo.question_id for photo in new_photos]
     uploaded_state = evaluate_upload(upload, questions, photo_question_ids)
 
-    _merge_notes(answers, photos, upload, may_replace=not _is_stale(session, photos, upload))
+    if not _is_stale(session, photos, upload):
+        _merge_notes(answers, photos, upload)
     _merge_state(session, uploaded_state, upload.unlock_confirmed)
     await declare_photos(database, session.id, new_photos, start_index=len(photos))
     session.photo_count = len(photo_question_ids)
@@ -85,20 +86,12 @@ def _merge_state(session: CheckSessionRow, state: SessionState, unlock_confirmed
 
 
 def _merge_notes(
-    answers: Sequence[AnswerRow],
-    photos: Sequence[PhotoRow],
-    upload: SessionUpload,
-    *,
-    may_replace: bool,
+    answers: Sequence[AnswerRow], photos: Sequence[PhotoRow], upload: SessionUpload
 ) -> None:
-    def merge_note(row: AnswerRow | PhotoRow, note: str | None) -> None:
-        if note and (may_replace or not row.note):
-            row.note = note
-
     answer_notes = {answer.question_id: answer.note for answer in upload.answers}
     for answer in answers:
-        merge_note(answer, answer_notes[answer.question_id])
+        answer.note = answer_notes[answer.question_id] or answer.note
 
     photo_notes = {photo.id: photo.note for photo in upload.photos}
     for photo in photos:
-        merge_note(photo, photo_notes.get(photo.id))
+        photo.note = photo_notes[photo.id] or photo.note

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
@@ -12,9 +13,8 @@ from prelift.core.enums import ChecklistStatus
 from prelift.core.errors import ConflictError, ErrorCode, NotFoundError
 from prelift.core.sorting import get_natural_sort_key
 from prelift.core.time import convert_to_local
-from prelift.models import ChecklistRow, OrganisationRow, QuestionRow, SnapshotRow
+from prelift.models import ChecklistRow, OrganisationRow, QuestionRow, SnapshotRow, TruckRow
 from prelift.organisations.scope import get_scoped_row
-from prelift.trucks.queries import list_trucks
 from prelift.trucks.schemas import TruckSummary
 
 
@@ -31,13 +31,13 @@ async def list_checklists(
     question_ids = {question_id for row, _ in rows for question_id in row.question_ids}
     questions_by_id = await load_questions(database, member.org_id, question_ids)
     organisation = await database.get_one(OrganisationRow, member.org_id)
-    all_trucks = await list_trucks(database, member.org_id)
+    trucks_by_checklist = await _load_assigned_trucks(database, [row.id for row, _ in rows])
 
     checklists = []
     for row, snapshot in rows:
         content = build_snapshot_content(row, questions_by_id, organisation.languages)
         has_changes = snapshot is not None and snapshot.model_dump(include=set(content)) != content
-        trucks: list[TruckSummary] = [truck for truck in all_trucks if truck.checklist_id == row.id]
+        trucks = trucks_by_checklist[row.id]
         published_at_local = (
             convert_to_local(row.published_at, member.time_zone) if row.published_at else None
         )
@@ -81,3 +81,21 @@ async def require_published_checklist(
         raise ConflictError(ErrorCode.CHECKLIST_WITHDRAWN, f"{field} is withdrawn", [field])
     if checklist.status is ChecklistStatus.DRAFT:
         raise ConflictError(ErrorCode.CHECKLIST_NOT_PUBLISHED, f"{field} is a draft", [field])
+
+
+async def _load_assigned_trucks(
+    database: AsyncSession, checklist_ids: Collection[UUID]
+) -> defaultdict[UUID | None, list[TruckSummary]]:
+    rows = await database.exec(
+        select(TruckRow.fleet_number, TruckRow.model, TruckRow.id, col(TruckRow.checklist_id))
+        .where(col(TruckRow.checklist_id).in_(checklist_ids))
+        .where(~col(TruckRow.deleted))
+    )
+    trucks = defaultdict(list)
+    for fleet_number, model, truck_id, checklist_id in sorted(
+        rows, key=lambda row: get_natural_sort_key(row[0])
+    ):
+        trucks[checklist_id].append(
+            TruckSummary(id=truck_id, fleet_number=fleet_number, model=model, deleted=False)
+        )
+    return trucks

@@ -54,9 +54,14 @@ async def _load_last_checks(
         .limit(1)
         .lateral()
     )
-    statement = (
-        Select[UUID, UUID, SessionState, datetime, UserRow](
-            col(TruckRow.id), latest.c.id, latest.c.state, latest.c.finished_at, UserRow
+    rows = await database.exec(
+        Select[UUID, UUID, SessionState, datetime, UUID, str](
+            col(TruckRow.id),
+            latest.c.id,
+            latest.c.state,
+            latest.c.finished_at,
+            col(UserRow.id),
+            col(UserRow.display_name),
         )
         .select_from(TruckRow)
         .join(latest, true())
@@ -69,9 +74,9 @@ async def _load_last_checks(
             state=state,
             finished_at=finished_at,
             finished_at_local=convert_to_local(finished_at, member.time_zone),
-            driver=UserSummary.model_validate(driver),
+            driver=UserSummary(id=driver_id, display_name=driver_name),
         )
-        for truck_id, session_id, state, finished_at, driver in await database.exec(statement)
+        for truck_id, session_id, state, finished_at, driver_id, driver_name in rows
     }
 
 

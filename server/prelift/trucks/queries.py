@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from prelift.checklists.snapshots import IS_CURRENT_SNAPSHOT
 from prelift.core.errors import NotFoundError
@@ -38,30 +39,50 @@ async def get_truck_by_module(database: AsyncSession, org_id: UUID, nfc_module_i
 async def load_trucks(
     database: AsyncSession, org_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[Truck]:
-    rows = await database.exec(
-        select(TruckRow, ChecklistRow, SnapshotRow.name)
-        .select_from(TruckRow)
-        .outerjoin(ChecklistRow)
-        .outerjoin(SnapshotRow, IS_CURRENT_SNAPSHOT)
-        .where(TruckRow.org_id == org_id, *conditions)
+    # Every phone refreshes the whole fleet, so this selects columns instead of ORM instances.
+    statement = Select[UUID, str, str, str, UUID | None, bool](
+        col(TruckRow.id),
+        col(TruckRow.fleet_number),
+        col(TruckRow.model),
+        col(TruckRow.nfc_module_id),
+        col(TruckRow.checklist_id),
+        col(TruckRow.deleted),
     )
+    rows = await database.exec(statement.where(TruckRow.org_id == org_id, *conditions))
+    checklists = await _load_versioned_checklists(database, org_id)
     lockouts = await load_lockouts(database, org_id)
     trucks = [
         Truck(
-            **truck.model_dump(),
-            checklist=_describe_checklist(checklist, published_name) if checklist else None,
-            locked_out=truck.nfc_module_id in lockouts,
+            id=truck_id,
+            org_id=org_id,
+            fleet_number=fleet_number,
+            model=model,
+            nfc_module_id=nfc_module_id,
+            checklist_id=checklist_id,
+            checklist=checklists[checklist_id] if checklist_id else None,
+            locked_out=nfc_module_id in lockouts,
+            deleted=deleted,
         )
-        for truck, checklist, published_name in rows
+        for truck_id, fleet_number, model, nfc_module_id, checklist_id, deleted in rows
     ]
     return sorted(trucks, key=lambda truck: get_natural_sort_key(truck.fleet_number))
 
 
-def _describe_checklist(checklist: ChecklistRow, published_name: str) -> AssignedChecklist:
-    return AssignedChecklist(
-        id=checklist.id,
-        name=published_name,
-        status=checklist.status,
-        version=checklist.version,
-        qr_token=checklist.qr_token,
+async def _load_versioned_checklists(
+    database: AsyncSession, org_id: UUID
+) -> dict[UUID, AssignedChecklist]:
+    rows = await database.exec(
+        select(ChecklistRow, SnapshotRow.name)
+        .join(SnapshotRow, IS_CURRENT_SNAPSHOT)
+        .where(ChecklistRow.org_id == org_id)
     )
+    return {
+        checklist.id: AssignedChecklist(
+            id=checklist.id,
+            name=published_name,
+            status=checklist.status,
+            version=checklist.version,
+            qr_token=checklist.qr_token,
+        )
+        for checklist, published_name in rows
+    }

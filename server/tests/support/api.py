@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from passlib.hash import argon2
 
+from prelift.auth.tokens import issue_token
 from prelift.models import CredentialRow, UserRow
 
 PASSWORD = "correct horse"
@@ -67,24 +68,32 @@ def generate_email():
     return f"{uuid4().hex}@example.com"
 
 
-def sign_in(client, email, user_id=None):
+def sign_in(client, email):
     response = client.post("/auth/sign-in", json={"email": email, "password": PASSWORD})
-    return ApiUser(client, parse_success(response)["token"], user_id, email)
+    return ApiUser(client, parse_success(response)["token"])
+
+
+def run_in_transaction(client, operation):
+    """Await `operation(database)` on the server's event loop, which is quicker than requests."""
+
+    async def run_operation():
+        async with client.app.state.session_factory.begin() as database:
+            return await operation(database)
+
+    return client.portal.call(run_operation)
 
 
 def create_user(client, display_name="Test User"):
     user = UserRow(display_name=display_name, language="en")
     email = generate_email()
 
-    async def insert_user():
-        async with client.app.state.session_factory() as database:
-            database.add(user)
+    async def insert_user(database):
+        for row in (user, CredentialRow(user_id=user.id, email=email, password_hash=PASSWORD_HASH)):
+            database.add(row)
             await database.flush()
-            database.add(CredentialRow(user_id=user.id, email=email, password_hash=PASSWORD_HASH))
-            await database.commit()
+        return issue_token(database, user.id, client.app.state.settings.jwt_secret)
 
-    client.portal.call(insert_user)
-    return sign_in(client, email, str(user.id))
+    return ApiUser(client, run_in_transaction(client, insert_user), str(user.id), email)
 
 
 def run_concurrently(*functions):

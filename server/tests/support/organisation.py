@@ -1,9 +1,11 @@
 from datetime import UTC, datetime, time, timedelta
 from functools import cached_property
-from uuid import uuid4
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from tests.support.api import create_user
+from prelift.questions.schemas import QuestionCreate
+from prelift.questions.service import create_question
+from tests.support.api import create_user, run_in_transaction
 
 ORGANISATION = {"name": "Test Warehouse", "languages": ["en", "de"], "timeZone": "Europe/Berlin"}
 
@@ -45,12 +47,15 @@ class OrganisationFixture:
 
     @cached_property
     def question_ids(self):
-        return {
-            category: self.add_question(
-                category=category, texts={"en": f"Check the {category}?"}, **rules
-            )["id"]
-            for category, rules in QUESTION_RULES.items()
-        }
+        async def insert_questions(database):
+            ids = {}
+            for category, rules in QUESTION_RULES.items():
+                texts = {"en": f"Check the {category}?"}
+                request = QuestionCreate(category=category, texts=texts, **rules)
+                ids[category] = str(create_question(database, UUID(self.record["id"]), request).id)
+            return ids
+
+        return run_in_transaction(self.client, insert_questions)
 
     @cached_property
     def checklist(self):
