@@ -66,7 +66,6 @@ const screenStyle: CSSProperties = {
   ...SCREEN_SIZE,
   border: 0,
   borderRadius: 44,
-  background: colors.surface,
 };
 
 const overlay = { position: 'absolute', borderRadius: radii.full, pointerEvents: 'none' } as const;

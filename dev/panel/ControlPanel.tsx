@@ -76,7 +76,7 @@ export function ControlPanel({
         <Text role="heading" variant="title">
           Prelift simulator
         </Text>
-        {onClose && <PanelButton label="Close" onPress={onClose} />}
+        {onClose && <PanelButton label="Close" isPrimary onPress={onClose} />}
       </View>
       <Banner tone={isError ? 'danger' : 'info'}>
         {isError
@@ -84,8 +84,12 @@ export function ControlPanel({
           : hint}
       </Banner>
       <View style={styles.columns}>
-        {/* The section that the app is waiting for moves to the top. */}
-        <ScrollView style={styles.column} contentContainerStyle={styles.sections}>
+        {/* The section that the app is waiting for moves to the top, and `key` scrolls there. */}
+        <ScrollView
+          key={String(isScanning || (isWaiting && !hasTwoColumns))}
+          style={styles.column}
+          contentContainerStyle={styles.sections}
+        >
           {!hasTwoColumns && isWaiting && nfcSections}
           {isScanning && qrCodeSection}
           <LoginSection

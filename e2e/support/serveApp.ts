@@ -16,9 +16,9 @@ const canSkipExport =
 if (!canSkipExport) {
   execFileSync(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', 'dev', '--platform', 'web', '--output-dir', exportDirectory],
+    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', exportDirectory],
     {
-      cwd: ROOT_DIRECTORY,
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
       env: EXPO_ENVIRONMENT,
       stdio: 'inherit',
     },
