@@ -10,6 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Dashboard } from '@/api/schema';
 import { Caption, Card, IconTile, Text } from '@/components/ui';
+import { getPeriodRange } from '@/domain/checkHistory';
 import type { Navigation } from '@/navigation/routes';
 import { spacing, type Tone } from '@/theme';
 
@@ -42,7 +43,9 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
           tone={dashboard.todayCheckCount > 0 ? 'success' : 'neutral'}
           count={dashboard.todayCheckCount}
           label={t('fleet.home.checksToday')}
-          onPress={() => navigation.navigate('CheckHistory', { startDate: today, endDate: today })}
+          onPress={() =>
+            navigation.navigate('CheckHistory', { range: getPeriodRange('today', today) })
+          }
         />
         <CountTile
           icon={TriangleAlert}

@@ -8,6 +8,7 @@ import { HeroScreen } from '@/components/shared/HeroScreen';
 import { HomeHero } from '@/components/shared/HomeHero';
 import { Skeleton } from '@/components/shared/Skeleton';
 import { Card, ListCard, ListRow } from '@/components/ui';
+import { getPeriodRange } from '@/domain/checkHistory';
 import { useAccount } from '@/hooks/useAccount';
 import { useDashboard } from '@/hooks/useDashboard';
 import type { ScreenProps } from '@/navigation/routes';
@@ -48,8 +49,7 @@ export function ManagerHomeScreen({ navigation }: ScreenProps<'ManagerHome'>): R
             days={dashboard.days}
             onPress={() =>
               navigation.navigate('CheckHistory', {
-                startDate: dashboard.days[0]?.date,
-                endDate: dashboard.today,
+                range: getPeriodRange('week', dashboard.today),
               })
             }
           />
