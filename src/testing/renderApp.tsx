@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Account } from '@/api/schema';
 import { App } from '@/App';
@@ -30,6 +31,8 @@ export async function renderApp(device: TestDevice, account?: Account) {
     await app.signIn(account);
     app.stopRuntime();
   }
+  // Transitions run on the native driver, so in Jest a screen that fades in would stay transparent.
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
   render(<App services={device.services} />);
   await settleApp();
 }
