@@ -3,7 +3,6 @@ import type { SessionReceipt, SessionUpload } from '@/api/schema';
 import {
   type CheckSession,
   type DefectPhoto,
-  getQuestionPhotos,
   sortOldestFirst,
   type UploadError,
 } from './checkSession';
@@ -34,7 +33,7 @@ export function toSessionUpload(session: CheckSession): SessionUpload | null {
       questionId,
       value: answer.value,
       answeredAt: new Date(answer.answeredAt).toISOString(),
-      note: getQuestionPhotos(session, questionId).length === 0 ? getNote(questionId) : null,
+      note: getNote(questionId),
     })),
     photos: session.photos.map(({ id, questionId }) => ({
       id,

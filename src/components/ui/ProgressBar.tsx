@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.divider,
   },
-  fill: { flex: 1, transformOrigin: 'left' },
+  fill: { flex: 1, borderRadius: radii.full, transformOrigin: 'left' },
 });

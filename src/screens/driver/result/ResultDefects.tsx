@@ -10,7 +10,7 @@ import { Badge, Button, Card, RowContent, SectionHeading } from '@/components/ui
 import { type CheckSession, getQuestionPhotos } from '@/domain/checkSession';
 import { canAddPhoto, hasDefect } from '@/domain/defectReport';
 import { getQuestionText } from '@/domain/questionText';
-import { useSessionSnapshot } from '@/hooks/useSessions';
+import { useResultStatus, useSessionSnapshot } from '@/hooks/useSessions';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Navigation } from '@/navigation/routes';
 
@@ -20,10 +20,11 @@ export function ResultDefects({ session }: { session: CheckSession }): ReactElem
   const { t } = useTranslation();
   const language = useLanguage();
   const snapshot = useSessionSnapshot(session);
+  const status = useResultStatus(session);
   if (!snapshot) return null;
   const defects = snapshot.questions.filter((question) => hasDefect(session, question));
   if (defects.length === 0) {
-    if (session.state !== 'passed') return null;
+    if (!['passed', 'unlocked', 'completed'].includes(status)) return null;
     return (
       <Card>
         <RowContent
@@ -103,5 +104,5 @@ function DefectCard({ session, question, text }: DefectCardProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  addButton: { flexGrow: 1, flexShrink: 1, minHeight: 64 },
+  addButton: { flexGrow: 1, flexBasis: 170, minHeight: 64 },
 });

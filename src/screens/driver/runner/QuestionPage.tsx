@@ -1,4 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -66,7 +67,19 @@ export function QuestionPage({
           isSelected={false}
           onPress={() => onEvent({ type: 'open_page', questionIndex: total })}
         />
-        {question.mandatory && <Badge tone="info" label={t('common.mandatory')} />}
+        {question.mandatory ? (
+          <Badge tone="info" label={t('common.mandatory')} />
+        ) : (
+          <PressGuard>
+            <Button
+              variant="outline"
+              size="sm"
+              icon={SkipForward}
+              label={t('driver.runner.skip')}
+              onPress={() => void answerQuestion(null)}
+            />
+          </PressGuard>
+        )}
       </View>
       <QuestionPrompt
         question={question}
@@ -75,15 +88,6 @@ export function QuestionPage({
         givenAnswer={answer?.value}
       />
       {session.questionIndex === 0 && <StaleTruckBanner truck={truck} />}
-      {!question.mandatory && (
-        <PressGuard>
-          <Button
-            variant="outline"
-            label={t('driver.runner.skip')}
-            onPress={() => void answerQuestion(null)}
-          />
-        </PressGuard>
-      )}
     </ScrollScreen>
   );
 }
