@@ -16,26 +16,21 @@ const LANGUAGES = ['en', 'de', 'fr', 'es', 'pl', 'tr'];
 /** Android's default of 6 MB is too small for a shared phone that stays offline for weeks. */
 const ASYNC_STORAGE_SIZE_MB = 100;
 
-const {
-  APP_IDENTIFIER = 'app.prelift',
-  BUILD_NUMBER = '1',
-  EXPO_PUBLIC_API_URL = '',
-  GOOGLE_SERVICES_JSON,
-  GOOGLE_SERVICES_PLIST,
-} = process.env;
-
-// Expo CLI sets NODE_ENV to "production" whenever it bundles a release.
-if (process.env.NODE_ENV === 'production' && !/^https:\/\/\S+$/.test(EXPO_PUBLIC_API_URL)) {
-  throw new Error(
-    `A release build needs an https:// address in EXPO_PUBLIC_API_URL, but its value is "${EXPO_PUBLIC_API_URL}".`,
-  );
+/** Expo CLI sets NODE_ENV to "production" whenever it bundles a release. */
+function assertReleaseApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !/^https:\/\/\S+$/.test(apiUrl)) {
+    throw new Error(
+      `A release build needs an https:// address in EXPO_PUBLIC_API_URL, but its value is "${apiUrl}".`,
+    );
+  }
 }
 
-// These plugins fail without the Google service file of the platform being built.
-const firebasePlugins =
-  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
-    : [];
+/** These plugins fail without the Google service file of the platform being built. */
+function getFirebasePlugins(): string[] {
+  const isConfigured = process.env.GOOGLE_SERVICES_JSON || process.env.GOOGLE_SERVICES_PLIST;
+  return isConfigured ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
+}
 
 const withAsyncStorageSize: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradleConfig) => {
@@ -56,76 +51,84 @@ const withSymbolUploadPlist: ConfigPlugin = (config) =>
         iosConfig.modRequest.platformProjectRoot,
         'GoogleService-Info.plist',
       );
-      if (GOOGLE_SERVICES_PLIST) copyFileSync(GOOGLE_SERVICES_PLIST, outputPath);
+      const sourcePath = process.env.GOOGLE_SERVICES_PLIST;
+      if (sourcePath) copyFileSync(sourcePath, outputPath);
       return iosConfig;
     },
   ]);
 
-const config: ExpoConfig = {
-  name: 'Prelift',
-  slug: 'prelift',
-  scheme: 'prelift',
-  version: packageJson.version,
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'light',
-  icon: './assets/icon.png',
-  locales: Object.fromEntries(
-    LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`]),
-  ),
-  ios: {
-    bundleIdentifier: APP_IDENTIFIER,
-    buildNumber: BUILD_NUMBER,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
-    config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
-  },
-  android: {
-    package: APP_IDENTIFIER,
-    versionCode: Number(BUILD_NUMBER),
-    googleServicesFile: GOOGLE_SERVICES_JSON,
-    // A restored backup would bring back stale passes and lock-outs, without their tokens.
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: './assets/adaptive-icon-foreground.png',
-      monochromeImage: './assets/adaptive-icon-foreground.png',
-      backgroundImage: './assets/adaptive-icon-background.png',
-    },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
-  },
-  plugins: [
-    // Firebase's Swift packages need dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-    [
-      'expo-camera',
-      {
-        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
-    ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: '#ffffff' },
-    ],
-    [
-      'react-native-nfc-manager',
-      {
-        nfcPermission: englishTexts.ios.NFCReaderUsageDescription,
-        // App Store validation rejects the NDEF entitlement; TAG covers NDEF access.
-        includeNdefEntitlement: false,
-        // The NDEF application of NFC Forum Type 4 tags.
-        selectIdentifiers: ['D2760000850101'],
-      },
-    ],
-    ...firebasePlugins,
-  ],
-};
+/** A function, because Expo CLI imports this file once, before it loads .env and sets NODE_ENV. */
+export default function createConfig(): ExpoConfig {
+  assertReleaseApiUrl();
+  const identifier = process.env.APP_IDENTIFIER ?? 'app.prelift';
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
 
-export default withSymbolUploadPlist(withAsyncStorageSize(config));
+  const config: ExpoConfig = {
+    name: 'Prelift',
+    slug: 'prelift',
+    scheme: 'prelift',
+    version: packageJson.version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/icon.png',
+    locales: Object.fromEntries(
+      LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`]),
+    ),
+    ios: {
+      bundleIdentifier: identifier,
+      buildNumber: buildNumber,
+      googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: identifier,
+      versionCode: Number(buildNumber),
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+      // A restored backup would bring back stale passes and lock-outs, without their tokens.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon-foreground.png',
+        monochromeImage: './assets/adaptive-icon-foreground.png',
+        backgroundImage: './assets/adaptive-icon-background.png',
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    plugins: [
+      // Firebase's Swift packages need dynamic frameworks.
+      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      ['expo-localization', { supportedLocales: LANGUAGES }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: '#ffffff' },
+      ],
+      [
+        'react-native-nfc-manager',
+        {
+          nfcPermission: englishTexts.ios.NFCReaderUsageDescription,
+          // App Store validation rejects the NDEF entitlement; TAG covers NDEF access.
+          includeNdefEntitlement: false,
+          // The NDEF application of NFC Forum Type 4 tags.
+          selectIdentifiers: ['D2760000850101'],
+        },
+      ],
+      ...getFirebasePlugins(),
+    ],
+  };
+
+  return withSymbolUploadPlist(withAsyncStorageSize(config));
+}

@@ -27,7 +27,7 @@ export function createDevice(page: Page): Device {
       const deviceHandle = await page.waitForFunction(() => window.simulatedDevice);
       return deviceHandle.evaluate(
         (device, call): unknown => Reflect.apply(device![call.name], device, call.args),
-        { name: name as keyof RemoteControls, args },
+        { name, args },
       );
     };
     return callControl as RemoteControls[Name];
