@@ -1,13 +1,75 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import type { Checklist } from '@/api/schema';
+import type {
+  Checklist,
+  ChecklistCreate,
+  ChecklistDuplicate,
+  ChecklistSnapshot,
+  ChecklistWithdraw,
+} from '@/api/schema';
 
 import { useApi } from './useAccount';
+import { useListCacheUpdate } from './useListCacheUpdate';
+
+const CHECKLISTS_KEY = ['checklists'];
+
+type ChecklistMutation<Request> = UseMutationResult<Checklist, Error, Request>;
 
 export function useChecklists(): UseQueryResult<Checklist[]> {
   const api = useApi();
   return useQuery({
-    queryKey: ['checklists'],
+    queryKey: CHECKLISTS_KEY,
     queryFn: async () => (await api.listChecklists()).items,
   });
+}
+
+/** The published version, as drivers download it. */
+export function usePublishedSnapshot({
+  qrToken,
+  version,
+}: Checklist): UseQueryResult<ChecklistSnapshot> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['snapshot', qrToken, version],
+    queryFn: () => api.getSnapshot(qrToken),
+  });
+}
+
+function useChecklistMutation<Request>(
+  mutationFn: (request: Request) => Promise<Checklist>,
+): ChecklistMutation<Request> {
+  return useMutation({ mutationFn, onSuccess: useListCacheUpdate<Checklist>(CHECKLISTS_KEY) });
+}
+
+/** Creates a checklist if `checklistId` is undefined. */
+export function useSaveChecklist(checklistId?: string): ChecklistMutation<ChecklistCreate> {
+  const api = useApi();
+  return useChecklistMutation((values) =>
+    checklistId ? api.updateChecklist(checklistId, values) : api.createChecklist(values),
+  );
+}
+
+export function usePublishChecklist(): ChecklistMutation<string> {
+  const api = useApi();
+  return useChecklistMutation((checklistId) => api.publishChecklist(checklistId));
+}
+
+export function useWithdrawChecklist(checklistId: string): ChecklistMutation<ChecklistWithdraw> {
+  const api = useApi();
+  return useChecklistMutation((request) => api.withdrawChecklist(checklistId, request));
+}
+
+export function useDuplicateChecklist(checklistId: string): ChecklistMutation<ChecklistDuplicate> {
+  const api = useApi();
+  return useChecklistMutation((request) => api.duplicateChecklist(checklistId, request));
+}
+
+export function useDeleteChecklist(checklistId: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  return useMutation({ mutationFn: () => api.deleteChecklist(checklistId) });
 }

@@ -1,0 +1,64 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Language, Question, QuestionCreate } from '@/api/schema';
+import { getQuestionText } from '@/domain/questionText';
+import { useLanguage } from '@/i18n/useLanguage';
+
+import { useAccount, useApi } from './useAccount';
+import { useListCacheUpdate } from './useListCacheUpdate';
+
+const QUESTIONS_KEY = ['questions'];
+
+/** Includes the archived questions. */
+export function useQuestions(): UseQueryResult<Question[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: QUESTIONS_KEY,
+    queryFn: async () => (await api.listQuestions()).items,
+  });
+}
+
+export function useQuestionLanguages(): Language[] {
+  return useAccount()?.organisation?.languages ?? [];
+}
+
+/** Returns a function that gives a question's text in the user's language, or its fallback. */
+export function useQuestionTitle(): (question: Question) => string {
+  const language = useLanguage();
+  const languages = useQuestionLanguages();
+  return ({ texts }) => getQuestionText(texts, language, languages).text;
+}
+
+/** Creates a question if `questionId` is undefined. */
+export function useSaveQuestion(
+  questionId?: string,
+): UseMutationResult<Question, Error, QuestionCreate> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (values) =>
+      questionId ? api.updateQuestion(questionId, values) : api.createQuestion(values),
+    onSuccess: useListCacheUpdate<Question>(QUESTIONS_KEY),
+  });
+}
+
+export function useSetQuestionArchived(): UseMutationResult<
+  Question,
+  Error,
+  Pick<Question, 'id' | 'archived'>
+> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: ({ id, archived }) => api.updateQuestion(id, { archived }),
+    onSuccess: useListCacheUpdate<Question>(QUESTIONS_KEY),
+  });
+}
+
+export function useDeleteQuestion(questionId: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  return useMutation({ mutationFn: () => api.deleteQuestion(questionId) });
+}

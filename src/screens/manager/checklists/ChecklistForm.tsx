@@ -1,0 +1,101 @@
+import { type ReactElement, useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Checklist } from '@/api/schema';
+import { Screen } from '@/components/shared/Screen';
+import { SegmentedField } from '@/components/shared/SegmentedField';
+import { Banner, Button, FormInput } from '@/components/ui';
+import { canPublish, INTENSITIES, MAX_CHECKLIST_TEXT_LENGTH } from '@/domain/checklistEditing';
+
+import { buttonRowStyles } from './buttonRowStyles';
+import { ChecklistMenu } from './ChecklistMenu';
+import { ChecklistQuestionsField } from './ChecklistQuestionsField';
+import { ChecklistStatusBanner } from './ChecklistStatusBanner';
+import { useChecklistForm } from './useChecklistForm';
+
+interface ChecklistFormProps {
+  /** Undefined creates a checklist. */
+  checklist?: Checklist;
+  pickedQuestionIds?: string[];
+}
+
+export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, pendingAction, submitForm, allowLeaving } = useChecklistForm(checklist);
+  const { control, setFocus, setValue } = form;
+  const { errors, isDirty } = useFormState({ control });
+  const hasChanges = !checklist || isDirty || canPublish(checklist);
+
+  useEffect(() => {
+    if (!pickedQuestionIds) return;
+    setValue('questionIds', pickedQuestionIds, { shouldDirty: true, shouldValidate: true });
+  }, [pickedQuestionIds, setValue]);
+
+  const footer = (
+    <>
+      {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
+      {/* The error at the top of a long question list can be scrolled out of view. */}
+      {errors.questionIds?.type === 'server' && (
+        <Banner tone="danger">{t('catalogue.checklistEditor.questionsRefused')}</Banner>
+      )}
+      <View style={buttonRowStyles.row}>
+        <Button
+          label={t('catalogue.checklistEditor.saveDraft')}
+          variant="outline"
+          isBusy={pendingAction === 'save'}
+          isDisabled={!hasChanges || pendingAction === 'publish'}
+          style={buttonRowStyles.button}
+          onPress={() => submitForm('save')}
+        />
+        <Button
+          label={t('catalogue.checklistEditor.publish')}
+          isBusy={pendingAction === 'publish'}
+          isDisabled={!hasChanges || pendingAction === 'save'}
+          style={buttonRowStyles.button}
+          onPress={() => submitForm('publish')}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(`catalogue.checklistEditor.${checklist ? 'editTitle' : 'newTitle'}`)}
+      variant="cards"
+      headerAction={checklist && <ChecklistMenu checklist={checklist} onDeleted={allowLeaving} />}
+      footer={footer}
+    >
+      {checklist && <ChecklistStatusBanner checklist={checklist} hasChanges={hasChanges} />}
+      <FormInput
+        control={control}
+        name="name"
+        label={t('catalogue.checklistEditor.name')}
+        placeholder={t('catalogue.checklistEditor.namePlaceholder')}
+        maxLength={MAX_CHECKLIST_TEXT_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('area')}
+      />
+      <FormInput
+        control={control}
+        name="area"
+        label={t('catalogue.checklistEditor.area')}
+        placeholder={t('catalogue.checklistEditor.areaPlaceholder')}
+        maxLength={MAX_CHECKLIST_TEXT_LENGTH}
+        returnKeyType="done"
+      />
+      <SegmentedField
+        control={control}
+        name="intensity"
+        label={t('catalogue.checklistEditor.intensity')}
+        options={INTENSITIES.map((value) => ({
+          value,
+          label: t(`catalogue.intensities.${value}`),
+        }))}
+      />
+      <ChecklistQuestionsField control={control} />
+    </Screen>
+  );
+}

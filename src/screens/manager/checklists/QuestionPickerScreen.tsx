@@ -1,0 +1,104 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListScreen } from '@/components/shared/ListScreen';
+import { showToast } from '@/components/shared/toast';
+import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
+import { Button, IconButton } from '@/components/ui';
+import { addQuestions, MAX_QUESTION_COUNT, removeQuestion } from '@/domain/checklistEditing';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { buttonRowStyles } from './buttonRowStyles';
+import { QuestionCheckbox } from './QuestionCheckbox';
+import { NoQuestionsMessage } from '../questions/NoQuestionsMessage';
+import { useQuestionList } from '../questions/useQuestionList';
+
+/** The selection is a route parameter, so that the question editor can add a new question to it. */
+export function QuestionPickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'QuestionPicker'>): ReactElement {
+  const { t } = useTranslation();
+  const { questionIds } = route.params;
+  const [initialIds] = useState(questionIds);
+  const list = useQuestionList(({ id, archived }) => !archived || initialIds.includes(id));
+  const allowLeaving = useUnsavedChangesGuard(questionIds.join() !== initialIds.join());
+
+  function showLimitWarning(): void {
+    showToast(t('catalogue.picker.limitReached', { maximum: MAX_QUESTION_COUNT }), 'warning');
+  }
+
+  function selectQuestions(addedIds: string[]): void {
+    const combinedIds = addQuestions(questionIds, addedIds);
+    if (combinedIds) navigation.setParams({ questionIds: combinedIds });
+    else showLimitWarning();
+  }
+
+  function toggleQuestion(questionId: string): void {
+    if (!questionIds.includes(questionId)) return selectQuestions([questionId]);
+    navigation.setParams({ questionIds: removeQuestion(questionIds, questionId) });
+  }
+
+  function writeQuestion(): void {
+    if (questionIds.length === MAX_QUESTION_COUNT) return showLimitWarning();
+    navigation.navigate('QuestionEditor', {
+      initialCategory: list.selectedCategory,
+      pickerQuestionIds: questionIds,
+    });
+  }
+
+  function confirmSelection(): void {
+    allowLeaving();
+    navigation.popTo('ChecklistEditor', { pickedQuestionIds: questionIds }, { merge: true });
+  }
+
+  const footer = (
+    <View style={buttonRowStyles.row}>
+      <Button
+        label={t('catalogue.questionEditor.newTitle')}
+        icon={Plus}
+        variant="outline"
+        style={buttonRowStyles.button}
+        onPress={writeQuestion}
+      />
+      <Button label={t('common.done')} style={buttonRowStyles.button} onPress={confirmSelection} />
+    </View>
+  );
+
+  return (
+    <ListScreen
+      title={t('catalogue.picker.title')}
+      subtitle={t('catalogue.picker.selectedTotal', { total: questionIds.length })}
+      headerAction={
+        list.matchingQuestions.length > 0 && (
+          <IconButton
+            icon={ListChecks}
+            label={t('catalogue.picker.selectAll')}
+            onPress={() => selectQuestions(list.matchingQuestions.map(({ id }) => id))}
+          />
+        )
+      }
+      toolbar={list.toolbar}
+      query={list.query}
+      emptyState={
+        list.hasQuestions ? list.noMatchesMessage : <NoQuestionsMessage onAdd={writeQuestion} />
+      }
+      list={{
+        data: list.matchingQuestions,
+        extraData: questionIds,
+        keyExtractor: ({ id }) => id,
+        renderItem: ({ item }) => (
+          <QuestionCheckbox
+            question={item}
+            isSelected={questionIds.includes(item.id)}
+            onPress={() => toggleQuestion(item.id)}
+          />
+        ),
+      }}
+      footer={list.hasQuestions && footer}
+    />
+  );
+}

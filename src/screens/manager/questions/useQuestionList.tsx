@@ -1,0 +1,83 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Question } from '@/api/schema';
+import { getCategoryLabel } from '@/components/shared/categories';
+import type { QueryState } from '@/components/shared/QueryContent';
+import { StateMessage } from '@/components/shared/StateMessage';
+import { Button, Chip, ChipRow, SearchField } from '@/components/ui';
+import { filterQuestions, getUsedCategories } from '@/domain/questionCatalogue';
+import { useQuestions } from '@/hooks/useQuestions';
+
+import { getCategoryOptions } from './categoryOptions';
+
+interface QuestionList {
+  query: QueryState<Question[]>;
+  /** Whether the list has any question before the search and the category filter apply. */
+  hasQuestions: boolean;
+  matchingQuestions: Question[];
+  selectedCategory: string | undefined;
+  toolbar: ReactNode;
+  noMatchesMessage: ReactElement;
+}
+
+/** The questions for which `isListed` is true, with a search field and a category filter. */
+export function useQuestionList(isListed: (question: Question) => boolean): QuestionList {
+  const { t } = useTranslation();
+  const query = useQuestions();
+  const [searchText, setSearchText] = useState('');
+  const [requestedCategory, setRequestedCategory] = useState<string | null>(null);
+  const questions = query.data?.filter(isListed) ?? [];
+  const hasQuestions = questions.length > 0;
+  const categories = getUsedCategories(questions);
+  // A category's chip disappears with its last question.
+  const category = categories.find((candidate) => candidate === requestedCategory) ?? null;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setRequestedCategory(null);
+  }
+
+  const chips = [
+    { value: null, label: t('catalogue.questions.allCategories') },
+    ...getCategoryOptions(categories, t),
+  ];
+  return {
+    query,
+    hasQuestions,
+    matchingQuestions: filterQuestions(questions, { searchText, category }, (value) =>
+      getCategoryLabel(value, t),
+    ),
+    selectedCategory: category ?? undefined,
+    toolbar: (hasQuestions || query.isPending) && (
+      <>
+        <SearchField
+          placeholder={t('catalogue.questions.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <ChipRow>
+          {chips.map(({ value, label }) => (
+            <Chip
+              key={value ?? ''}
+              label={label}
+              isSelected={value === category}
+              onPress={() => setRequestedCategory(value)}
+            />
+          ))}
+        </ChipRow>
+      </>
+    ),
+    noMatchesMessage: (
+      <StateMessage
+        icon={SearchX}
+        tone="neutral"
+        title={t('catalogue.questions.noMatchesTitle')}
+        message={t('catalogue.questions.noMatchesMessage')}
+      >
+        <Button label={t('catalogue.questions.showAll')} variant="outline" onPress={clearFilters} />
+      </StateMessage>
+    ),
+  };
+}
