@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+
+import { AppPage } from './appPage';
+
+/** The manager's questions and checklists. */
+export class CataloguePage extends AppPage {
+  /** Starts on Manager home. */
+  openCatalogue() {
+    return this.pressRow(this.t('fleet.home.catalogue'));
+  }
+
+  /** Starts on Manager home. */
+  openChecklists() {
+    return this.pressRow(this.t('fleet.home.checklists'));
+  }
+
+  openQrCode(name: string) {
+    return this.pressButton(this.t('catalogue.checklists.showQrOf', { name }));
+  }
+
+  /** Presses the question or checklist with exactly this title. */
+  pressTitle(title: string) {
+    return this.getText(title).click();
+  }
+
+  searchQuestions(text: string) {
+    return this.page
+      .getByRole('searchbox', { name: this.t('catalogue.questions.search') })
+      .fill(text);
+  }
+
+  enterQuestionText(text: string) {
+    return this.getField(this.t('catalogue.questionEditor.text')).fill(text);
+  }
+
+  async selectFieldOption(fieldLabel: string, optionLabel: string) {
+    await this.pressRow(`${fieldLabel}:`);
+    await this.selectOption(optionLabel);
+  }
+
+  toggleQuestion(name: string) {
+    return this.page.getByRole('checkbox', { name }).click();
+  }
+
+  async moveQuestion(title: string, number: number) {
+    await this.pressTitle(title);
+    const name = this.t('catalogue.order.position', { number });
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async selectMenuAction(label: string) {
+    await this.pressButton(this.t('catalogue.checklistMenu.open'));
+    await this.pressButton(label);
+  }
+
+  /** Resolves the HTML that the app hands to the phone's PDF renderer. */
+  async exportPdf() {
+    await this.pressButton(this.t('catalogue.qr.exportPdf'));
+    await expect.poll(() => this.device.getLastDocument()).toMatchObject({ action: 'sharePdf' });
+    return (await this.device.getLastDocument())!.content;
+  }
+}
