@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -15,13 +16,20 @@ from prelift.core.error_handlers import add_error_handlers
 from prelift.core.errors import ErrorResponse
 from prelift.core.settings import Settings
 from prelift.dashboard.router import router as dashboard_router
+from prelift.defect_mail.router import router as defect_mail_router
 from prelift.defects.router import router as defects_router
 from prelift.health.router import router as health_router
 from prelift.history.router import router as history_router
+from prelift.jobs.scheduler import create_scheduler
+from prelift.live.hub import LiveHub
+from prelift.live.listener import run_listener
+from prelift.live.router import router as live_router
 from prelift.members.router import router as members_router
 from prelift.organisations.router import router as organisations_router
+from prelift.password_reset.router import router as password_reset_router
 from prelift.photos.router import router as photos_router
 from prelift.questions.router import router as questions_router
+from prelift.starter_checklists.router import router as starter_checklists_router
 from prelift.trucks.router import router as trucks_router
 
 ROUTERS = (
@@ -38,6 +46,10 @@ ROUTERS = (
     accounts_router,
     organisations_router,
     members_router,
+    password_reset_router,
+    starter_checklists_router,
+    defect_mail_router,
+    live_router,
 )
 
 
@@ -47,9 +59,16 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings.photo_directory.mkdir(parents=True, exist_ok=True)
     engine = create_database_engine(settings.database_url)
     app.state.session_factory = create_session_factory(engine)
+    app.state.live_hub = LiveHub()
+    listener = asyncio.create_task(run_listener(settings.database_url, app.state.live_hub))
+    app.state.scheduler = create_scheduler(app.state.session_factory, settings)
+    app.state.scheduler.start()
     try:
         yield
     finally:
+        app.state.scheduler.shutdown()
+        listener.cancel()
+        await asyncio.wait([listener])
         await engine.dispose()
 
 
@@ -83,5 +102,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             allow_origins=settings.cors_origins,
             allow_methods=["*"],
             allow_headers=["*"],
+            expose_headers=["Content-Disposition", "Retry-After"],
         )
     return app

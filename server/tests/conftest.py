@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 from prelift.core.settings import DatabaseSettings, Settings
 from prelift.main import create_app
 from tests.support.database import execute_sql
+from tests.support.mail import SmtpServer
 from tests.support.organisation import OrganisationFixture
 
 
@@ -46,6 +47,7 @@ def settings(database_url, tmp_path_factory):
         jwt_secret=uuid4().hex,
         photo_directory=tmp_path_factory.mktemp("photos"),
         cors_origins=["http://app.example"],
+        smtp_host="",
     )
 
 
@@ -68,3 +70,20 @@ def org(client):
 @pytest.fixture
 def other_org(client):
     return OrganisationFixture(client)
+
+
+@pytest.fixture
+def smtp_server(run_sql):
+    server = SmtpServer()
+    server.start()
+    yield server
+    server.stop()
+    run_sql("DELETE FROM defect_mail_outbox")
+
+
+@pytest.fixture
+def mail_client(settings, smtp_server):
+    """A server that is configured to send mail. Its jobs run only when a test calls them."""
+    with TestClient(create_app(settings.model_copy(update=smtp_server.settings))) as test_client:
+        test_client.app.state.scheduler.pause()
+        yield test_client

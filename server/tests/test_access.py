@@ -29,13 +29,27 @@ ROUTES = [
     Route("GET", "/health", PUBLIC),
     Route("POST", "/auth/sign-up", PUBLIC),
     Route("POST", "/auth/sign-in", PUBLIC),
+    Route("GET", "/auth/options", PUBLIC),
+    Route("POST", "/auth/request-reset-code", PUBLIC),
+    Route("POST", "/auth/reset-password", PUBLIC),
+    Route("POST", "/auth/change-password", USER),
     Route("POST", "/auth/sign-out", USER),
     Route("GET", "/me", USER),
     Route("PATCH", "/me", USER),
+    Route("POST", "/me/delete", USER),
+    Route("GET", "/me/defect-mail", MANAGER),
+    Route("PUT", "/me/defect-mail", MANAGER),
     Route("POST", "/orgs", USER),
     Route("POST", "/orgs/join", USER),
+    Route("GET", "/orgs/time-zones", USER),
     Route("GET", "/orgs/current", MANAGER),
+    Route("PATCH", "/orgs/current", MANAGER),
+    Route("POST", "/orgs/current/rotate-invite-code", MANAGER),
     Route("GET", "/members", MANAGER),
+    Route("PATCH", "/members/{id}", MANAGER, "member", {"active": False}),
+    Route("POST", "/members/{id}/reset-code", MANAGER, "member"),
+    Route("GET", "/starter-checklists", MANAGER),
+    Route("POST", "/starter-checklists/{key}/import", MANAGER),
     Route("GET", "/dashboard", MANAGER),
     Route("GET", "/questions", MANAGER),
     Route("POST", "/questions", MANAGER),
@@ -66,6 +80,7 @@ ROUTES = [
     Route("POST", "/sessions/{id}/photos", AUTHOR_OR_MANAGER, "session"),
     Route("GET", "/photos/{id}", AUTHOR_OR_MANAGER, "photo"),
     Route("GET", "/history", MEMBER),
+    Route("GET", "/history/export", MANAGER),
     Route("GET", "/defects", MANAGER),
     Route("GET", "/defects/{id}", MANAGER, "defect"),
     Route("POST", "/defects/{id}/resolve", MANAGER, "defect", {"note": "Repaired"}),
@@ -117,7 +132,8 @@ def scenario(client, database_url):
 
 
 def build_path(route, scenario):
-    return re.sub(r"\{\w+\}", lambda _: scenario.ids[route.resource], route.path)
+    path = route.path.replace("{key}", "diesel")
+    return re.sub(r"\{\w+\}", lambda _: scenario.ids[route.resource], path)
 
 
 def call_route(user, route, scenario):

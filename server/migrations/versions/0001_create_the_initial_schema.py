@@ -21,6 +21,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_organisations_invite_code")),
     )
     op.create_table(
+        "rate_limits",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limits")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.String(), nullable=False),
@@ -62,6 +69,8 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("role", sa.String(length=20), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("demoted", sa.Boolean(), nullable=False),
+        sa.Column("defect_mail_preference", sa.String(length=20), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_members_org_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_members")),
@@ -77,12 +86,13 @@ def upgrade() -> None:
         sa.Column("ok_answer", sa.String(length=20), nullable=False),
         sa.Column("on_not_ok", sa.String(length=20), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("starter_key", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_questions_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+        sa.UniqueConstraint("org_id", "starter_key", name=op.f("uq_questions_org_id_starter_key")),
     )
-    op.create_index(op.f("ix_questions_org_id"), "questions", ["org_id"], unique=False)
     op.create_table(
         "checklist_snapshots",
         sa.Column("checklist_id", sa.Uuid(), nullable=False),
@@ -97,6 +107,23 @@ def upgrade() -> None:
             ["checklist_id"], ["checklists.id"], name=op.f("fk_checklist_snapshots_checklist_id")
         ),
         sa.PrimaryKeyConstraint("checklist_id", "version", name=op.f("pk_checklist_snapshots")),
+    )
+    op.create_table(
+        "reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("issued_by_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["issued_by_id"], ["users.id"], name=op.f("fk_reset_codes_issued_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["credentials.user_id"],
+            name=op.f("fk_reset_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "code_hash", name=op.f("pk_reset_codes")),
     )
     op.create_table(
         "tokens",
@@ -238,6 +265,35 @@ def upgrade() -> None:
         op.f("ix_defect_photos_session_id"), "defect_photos", ["session_id"], unique=False
     )
     op.create_table(
+        "defect_mail_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["defect_photos.id"], name=op.f("fk_defect_mail_outbox_photo_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_defect_mail_outbox_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["check_sessions.id"], name=op.f("fk_defect_mail_outbox_session_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_defect_mail_outbox")),
+    )
+    op.create_index(
+        op.f("ix_defect_mail_outbox_due_at"), "defect_mail_outbox", ["due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_defect_mail_outbox_session_id_recipient_id"),
+        "defect_mail_outbox",
+        ["session_id", "recipient_id"],
+        unique=False,
+    )
+    op.create_table(
         "defects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -320,6 +376,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.drop_table("defects")
+    op.drop_index(
+        op.f("ix_defect_mail_outbox_session_id_recipient_id"), table_name="defect_mail_outbox"
+    )
+    op.drop_index(op.f("ix_defect_mail_outbox_due_at"), table_name="defect_mail_outbox")
+    op.drop_table("defect_mail_outbox")
     op.drop_index(op.f("ix_defect_photos_session_id"), table_name="defect_photos")
     op.drop_table("defect_photos")
     op.drop_table("answers")
@@ -343,8 +404,8 @@ def downgrade() -> None:
     op.drop_table("trucks")
     op.drop_index(op.f("ix_tokens_user_id"), table_name="tokens")
     op.drop_table("tokens")
+    op.drop_table("reset_codes")
     op.drop_table("checklist_snapshots")
-    op.drop_index(op.f("ix_questions_org_id"), table_name="questions")
     op.drop_table("questions")
     op.drop_index(op.f("ix_members_org_id"), table_name="members")
     op.drop_table("members")
@@ -352,4 +413,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_checklists_org_id"), table_name="checklists")
     op.drop_table("checklists")
     op.drop_table("users")
+    op.drop_table("rate_limits")
     op.drop_table("organisations")

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from prelift.accounts import service
-from prelift.accounts.schemas import Account, AccountUpdate
+from prelift.accounts.schemas import Account, AccountDelete, AccountUpdate
 from prelift.auth.dependencies import CurrentUser
 from prelift.core.database import Database
 
@@ -18,3 +18,10 @@ async def update_account(body: AccountUpdate, identity: CurrentUser, database: D
     account = await service.update_account(database, identity.user_id, body)
     await database.commit()
     return account
+
+
+@router.post("/delete", status_code=204)
+async def delete_account(body: AccountDelete, identity: CurrentUser, database: Database) -> None:
+    """Delete the caller's sign-in data. The organisation keeps the checks under their name."""
+    await service.delete_account(database, identity.user_id, body.password)
+    await database.commit()

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from prelift.auth.schemas import CurrentPassword
 from prelift.core.enums import Language, Role
 from prelift.core.schemas import Name, Schema
 from prelift.organisations.schemas import OrganisationSummary
@@ -22,3 +23,7 @@ class Account(Schema):
 class AccountUpdate(Schema):
     display_name: Name | None = None
     language: Language | None = None
+
+
+class AccountDelete(Schema):
+    password: CurrentPassword

@@ -4,6 +4,11 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.accounts.schemas import Account, AccountUpdate, Membership
+from prelift.auth.service import confirm_password, lock_credential
+from prelift.core.enums import Language
+from prelift.live.publishing import publish_access_change, publish_to_managers
+from prelift.live.schemas import MEMBERS_CHANGED
+from prelift.members.service import leave_organisation
 from prelift.models import CredentialRow, MemberRow, OrganisationRow, UserRow
 from prelift.organisations.schemas import OrganisationSummary
 
@@ -28,7 +33,21 @@ async def get_account(database: AsyncSession, user_id: UUID) -> Account:
     )
 
 
+async def get_language(database: AsyncSession, user_id: UUID) -> Language:
+    return (await database.get_one(UserRow, user_id)).language
+
+
 async def update_account(database: AsyncSession, user_id: UUID, changes: AccountUpdate) -> Account:
     user = await database.get_one(UserRow, user_id)
     user.sqlmodel_update(changes.model_dump(exclude_none=True))
-    return await get_account(database, user_id)
+    account = await get_account(database, user_id)
+    if account.organisation and changes.display_name:
+        await publish_to_managers(database, account.organisation.id, MEMBERS_CHANGED)
+    return account
+
+
+async def delete_account(database: AsyncSession, user_id: UUID, password: str) -> None:
+    credential = await confirm_password(database, user_id, password, "password")
+    await leave_organisation(database, user_id)
+    await database.delete(await lock_credential(database, credential))
+    await publish_access_change(database, user_id)

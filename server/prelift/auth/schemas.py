@@ -11,6 +11,7 @@ _EMAIL_PATTERN = r"^[\w.!#$%&'*+/=?^`{|}~-]+@[\w-]+(\.[\w-]+)+$"
 Email = Annotated[
     str, StringConstraints(to_lower=True, max_length=254, pattern=_EMAIL_PATTERN), SingleLine
 ]
+CurrentPassword = Annotated[str, Field(min_length=1, max_length=128, repr=False)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=128, repr=False)]
 
 
@@ -23,8 +24,17 @@ class SignUpRequest(Schema):
 
 class SignInRequest(Schema):
     email: Email
-    password: str = Field(min_length=1, max_length=128, repr=False)
+    password: CurrentPassword
 
 
 class AuthToken(Schema):
     token: str
+
+
+class PasswordChange(Schema):
+    current_password: CurrentPassword
+    new_password: NewPassword
+
+
+class AuthOptions(Schema):
+    mail_configured: bool = Field(description="Without mail, only a manager issues reset codes.")

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -16,6 +16,7 @@ from prelift.auth.identity import Identity, MemberContext
 from prelift.core.enums import Role
 from prelift.core.errors import ApiError, ErrorCode
 from prelift.core.time import get_current_time
+from prelift.live.publishing import publish_access_change
 from prelift.models import MemberRow, OrganisationRow, TokenRow
 
 TOKEN_LIFETIME = timedelta(days=30)
@@ -57,7 +58,14 @@ def issue_token(database: AsyncSession, user_id: UUID, jwt_secret: SecretStr) ->
 
 
 async def revoke_token(database: AsyncSession, token_id: UUID) -> None:
-    await database.exec(delete(TokenRow).where(col(TokenRow.id) == token_id))
+    await revoke_tokens(database, col(TokenRow.id) == token_id)
+
+
+async def revoke_tokens(database: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Delete the tokens that match `condition`, and close their sockets."""
+    result = await database.exec(delete(TokenRow).where(condition).returning(col(TokenRow.user_id)))
+    for user_id in set(result.scalars()):
+        await publish_access_change(database, user_id)
 
 
 async def authenticate_token(database: AsyncSession, token: str, jwt_secret: SecretStr) -> Identity:

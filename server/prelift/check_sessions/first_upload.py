@@ -1,6 +1,7 @@
 """Stores a check that the server has not seen. This is the hot path: it only inserts."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,7 +13,15 @@ from prelift.check_sessions.validation import evaluate_upload
 from prelift.core.database import insert_rows, translate_violations
 from prelift.core.enums import NotOkAction, SessionState
 from prelift.core.errors import ConflictError, ErrorCode, NotFoundError
+from prelift.core.settings import Settings
 from prelift.core.time import get_current_time
+from prelift.defect_mail.outbox import queue_defect_mail
+from prelift.live.publishing import publish_to_managers, publish_to_members
+from prelift.live.schemas import (
+    DEFECTS_CHANGED,
+    TRUCKS_CHANGED,
+    LockoutEvent,
+)
 from prelift.models import AnswerRow, CheckSessionRow, DefectRow, PhotoRow
 from prelift.questions.schemas import SnapshotQuestion
 
@@ -23,6 +32,7 @@ class DuplicateSessionError(Exception):
 
 async def insert_session(
     database: AsyncSession,
+    settings: Settings,
     sender: MemberContext,
     driver_id: UUID,
     upload: SessionUpload,
@@ -53,6 +63,9 @@ async def insert_session(
     await insert_rows(database, AnswerRow, answers)
     await insert_rows(database, DefectRow, defects)
     await declare_photos(database, upload.id, upload.photos, start_index=0)
+    if defects:
+        await queue_defect_mail(database, settings, upload.id)
+        await _publish_defects(database, sender.org_id, defects)
     return SessionReceipt(**session, missing_photo_ids=[photo.id for photo in upload.photos])
 
 
@@ -70,9 +83,21 @@ async def declare_photos(
         await insert_rows(database, PhotoRow, rows)
 
 
+async def _publish_defects(
+    database: AsyncSession, org_id: UUID, defects: Sequence[dict[str, Any]]
+) -> None:
+    if lockout := next((defect for defect in defects if defect["locks_out"]), None):
+        event = LockoutEvent(
+            type="truck_locked_out", truck_id=lockout["truck_id"], defect_id=lockout["id"]
+        )
+        await publish_to_members(database, org_id, TRUCKS_CHANGED)
+        await publish_to_managers(database, org_id, event)
+    await publish_to_managers(database, org_id, DEFECTS_CHANGED)
+
+
 def _build_defects(
     org_id: UUID, driver_id: UUID, upload: SessionUpload, questions: Sequence[SnapshotQuestion]
-) -> list[dict[str, object]]:
+) -> list[dict[str, Any]]:
     answer_times = {answer.question_id: answer.answered_at for answer in upload.answers}
     return [
         {

@@ -1,12 +1,16 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
+from prelift.core.enums import SessionState
 from prelift.core.errors import NotFoundError
+from prelift.core.time import get_day_end, get_today
 from prelift.models import AnswerRow, CheckSessionRow, PhotoRow
 
 
@@ -46,3 +50,21 @@ async def list_photos(database: AsyncSession, session_ids: Collection[UUID]) -> 
         .order_by(col(PhotoRow.sort_index))
     )
     return (await database.exec(statement)).all()
+
+
+def build_last_check_subquery(
+    correlation: ColumnElement[bool], time_zone: ZoneInfo
+) -> LateralFromClause:
+    """Select the latest passed or failed check for each outer row that `correlation` names."""
+    return (
+        select(CheckSessionRow)
+        .where(
+            correlation,
+            CheckSessionRow.state != SessionState.ABANDONED,
+            # A check from a phone whose clock is years ahead must not stay the latest.
+            CheckSessionRow.finished_at < get_day_end(get_today(time_zone), time_zone),
+        )
+        .order_by(col(CheckSessionRow.finished_at).desc())
+        .limit(1)
+        .lateral()
+    )

@@ -12,6 +12,10 @@ from prelift.check_sessions.schemas import SessionReceipt, SessionUpload
 from prelift.check_sessions.validation import evaluate_upload
 from prelift.core.enums import SessionState
 from prelift.core.errors import ConflictError, ErrorCode
+from prelift.live.publishing import publish_to_managers
+from prelift.live.schemas import (
+    DEFECTS_CHANGED,
+)
 from prelift.models import AnswerRow, CheckSessionRow, PhotoRow
 from prelift.questions.schemas import SnapshotQuestion
 
@@ -46,6 +50,8 @@ async def merge_session(
     session.photo_count = len(photo_question_ids)
     if sender.user_id != driver_id and session.sent_by_id is None:
         session.sent_by_id = sender.user_id
+    if session.defect_count:
+        await publish_to_managers(database, session.org_id, DEFECTS_CHANGED)
 
     missing_photo_ids = [photo.id for photo in photos if photo.storage_key is None]
     missing_photo_ids += [photo.id for photo in new_photos]

@@ -10,17 +10,20 @@ from prelift.check_sessions.schemas import SessionReceipt, SessionUpload
 from prelift.check_sessions.validation import PassRuleError
 from prelift.checklists.snapshots import get_snapshot
 from prelift.core.errors import ApiError, ErrorCode, NotFoundError
+from prelift.core.settings import Settings
 from prelift.models import MemberRow
 
 
 async def store_session(
-    database: AsyncSession, sender: MemberContext, upload: SessionUpload
+    database: AsyncSession, settings: Settings, sender: MemberContext, upload: SessionUpload
 ) -> SessionReceipt:
     driver_id = await _resolve_driver_id(database, sender, upload.driver_id)
     snapshot = await get_snapshot(database, sender.org_id, upload.checklist_id, upload.version)
     # Inserting first lets the primary key decide between simultaneous duplicates.
     try:
-        return await insert_session(database, sender, driver_id, upload, snapshot.questions)
+        return await insert_session(
+            database, settings, sender, driver_id, upload, snapshot.questions
+        )
     except DuplicateSessionError:
         await database.rollback()
     except PassRuleError:

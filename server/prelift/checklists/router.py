@@ -16,6 +16,11 @@ from prelift.checklists.schemas import (
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.core.schemas import SingleLine
+from prelift.live.publishing import publish_to_managers, publish_to_members
+from prelift.live.schemas import (
+    CATALOGUE_CHANGED,
+    ChecklistEvent,
+)
 
 router = APIRouter(prefix="/checklists", tags=["checklists"])
 
@@ -31,6 +36,7 @@ async def create_checklist(
 ) -> Checklist:
     checklist_id = await service.create_checklist(database, manager.org_id, body)
     checklist = await queries.get_checklist(database, manager, checklist_id)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return checklist
 
@@ -58,6 +64,7 @@ async def update_checklist(
 ) -> Checklist:
     await service.update_checklist(database, manager.org_id, checklist_id, body)
     checklist = await queries.get_checklist(database, manager, checklist_id)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return checklist
 
@@ -68,6 +75,7 @@ async def delete_checklist(
 ) -> None:
     """Delete a draft. A checklist that was ever published can only be withdrawn."""
     await service.delete_draft(database, manager.org_id, checklist_id)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
 
 
@@ -78,6 +86,8 @@ async def publish_checklist(
     """Store the working copy as the next version. This also ends a withdrawal."""
     await service.publish_checklist(database, manager.org_id, checklist_id)
     checklist = await queries.get_checklist(database, manager, checklist_id)
+    event = ChecklistEvent(type="checklist_changed", checklist_id=checklist_id)
+    await publish_to_members(database, manager.org_id, event)
     await database.commit()
     return checklist
 
@@ -92,6 +102,8 @@ async def withdraw_checklist(
     replacement_id = body.replacement_checklist_id if body else None
     await service.withdraw_checklist(database, manager.org_id, checklist_id, replacement_id)
     checklist = await queries.get_checklist(database, manager, checklist_id)
+    event = ChecklistEvent(type="checklist_changed", checklist_id=checklist_id)
+    await publish_to_members(database, manager.org_id, event)
     await database.commit()
     return checklist
 
@@ -107,5 +119,6 @@ async def duplicate_checklist(
     name = body.name if body else None
     duplicate_id = await service.duplicate_checklist(database, manager.org_id, checklist_id, name)
     duplicate = await queries.get_checklist(database, manager, duplicate_id)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return duplicate

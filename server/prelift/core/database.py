@@ -3,6 +3,7 @@ from contextlib import contextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
 from sqlalchemy import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
@@ -55,3 +56,12 @@ def translate_violations(errors_by_constraint: Mapping[str, Exception]) -> Itera
         if constraint_name in errors_by_constraint:
             raise errors_by_constraint[constraint_name] from None
         raise
+
+
+async def get_session_factory(connection: HTTPConnection) -> async_sessionmaker[AsyncSession]:
+    session_factory: async_sessionmaker[AsyncSession] = connection.app.state.session_factory
+    return session_factory
+
+
+# For work that outlasts a handler, and so takes a connection only for each of its steps.
+SessionFactory = Annotated[async_sessionmaker[AsyncSession], Depends(get_session_factory)]

@@ -48,3 +48,9 @@ class SessionState(StrEnum):
 class DefectStatus(StrEnum):
     OPEN = "open"
     RESOLVED = "resolved"
+
+
+class DefectMailPreference(StrEnum):
+    ALL = "all"
+    LOCKOUTS = "lockouts"
+    NONE = "none"

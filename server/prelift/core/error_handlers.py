@@ -19,8 +19,7 @@ _CODES_BY_STATUS = {
 
 def _render_error(error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, detail=clean_text(error.detail), fields=error.fields)
-    headers = {"WWW-Authenticate": "Bearer"} if error.status_code == 401 else None
-    return JSONResponse(body.model_dump(), error.status_code, headers)
+    return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
 
 def _format_field_path(location: tuple[str | int, ...]) -> str:

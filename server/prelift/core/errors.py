@@ -11,17 +11,24 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     PAYLOAD_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
 
     UNAUTHENTICATED = auto()
     INVALID_CREDENTIALS = auto()
     EMAIL_TAKEN = auto()
+    PASSWORD_INCORRECT = auto()
+    RESET_CODE_INVALID = auto()
+    RESET_CODE_NOT_ALLOWED = auto()
+    MAIL_NOT_CONFIGURED = auto()
 
     FORBIDDEN = auto()
     MEMBERSHIP_REQUIRED = auto()
     MEMBERSHIP_INACTIVE = auto()
     ALREADY_MEMBER = auto()
     INVITE_CODE_INVALID = auto()
+    LAST_MANAGER = auto()
+    ACCOUNT_DELETED = auto()
 
     QUESTION_IN_USE = auto()
     QUESTION_ARCHIVED = auto()
@@ -61,6 +68,7 @@ class ApiError(Exception):
         self.code = code
         self.detail = detail
         self.fields = list(fields)
+        self.headers = {"WWW-Authenticate": "Bearer"} if status_code == 401 else {}
 
 
 class NotFoundError(ApiError):

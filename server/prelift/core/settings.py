@@ -1,9 +1,10 @@
+from email.utils import parseaddr
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -20,6 +21,23 @@ class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     photo_directory: Path
     cors_origins: list[str] = []
+
+    smtp_host: str = ""
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_from: str = ""
+
+    @property
+    def is_mail_configured(self) -> bool:
+        return bool(self.smtp_host)
+
+    @model_validator(mode="after")
+    def require_sender(self) -> Self:
+        if self.is_mail_configured and "@" not in parseaddr(self.smtp_from)[1]:
+            raise ValueError("SMTP_FROM must be an email address when SMTP_HOST is set")
+        return self
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -27,6 +27,8 @@ class DailyCheckCount(Schema):
 class Dashboard(Schema):
     today: LocalDate
     truck_count: int
+    assigned_truck_count: int = Field(description="Trucks that have a published checklist.")
+    driver_count: int = Field(description="Active members with the driver role.")
     checklist_count: int = Field(description="Drafts and published checklists.")
     published_checklist_count: int
     today_check_count: int = Field(description="Checks in any state, as in today's history.")

@@ -7,11 +7,12 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
-from prelift.core.enums import ChecklistStatus, SessionState
+from prelift.core.enums import ChecklistStatus, Role, SessionState
 from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_today
 from prelift.dashboard.schemas import DailyCheckCount, Dashboard, LockedOutTruck
 from prelift.defects.listing import count_open_defects
-from prelift.models import ChecklistRow, CheckSessionRow, TruckRow
+from prelift.members.queries import IS_ACTIVE
+from prelift.models import ChecklistRow, CheckSessionRow, MemberRow, TruckRow
 from prelift.trucks.lockout import load_lockouts
 
 DAY_COUNT = 7
@@ -21,8 +22,11 @@ async def get_dashboard(database: AsyncSession, member: MemberContext) -> Dashbo
     today = get_today(member.time_zone)
     days = [today - timedelta(days=offset) for offset in reversed(range(DAY_COUNT))]
     check_counts = await _count_checks(database, member, days)
-    truck_count = await database.exec(
-        select(func.count()).where(TruckRow.org_id == member.org_id, ~col(TruckRow.deleted))
+    truck_count, assigned_truck_count = await _count_trucks(database, member)
+    driver_count = await database.exec(
+        select(func.count()).where(
+            MemberRow.org_id == member.org_id, MemberRow.role == Role.DRIVER, IS_ACTIVE
+        )
     )
     checklist_counts = Counter(
         await database.exec(
@@ -31,7 +35,9 @@ async def get_dashboard(database: AsyncSession, member: MemberContext) -> Dashbo
     )
     return Dashboard(
         today=today,
-        truck_count=truck_count.one(),
+        truck_count=truck_count,
+        assigned_truck_count=assigned_truck_count,
+        driver_count=driver_count.one(),
         checklist_count=checklist_counts.total() - checklist_counts[ChecklistStatus.WITHDRAWN],
         published_checklist_count=checklist_counts[ChecklistStatus.PUBLISHED],
         today_check_count=check_counts[today].total(),
@@ -46,6 +52,18 @@ async def get_dashboard(database: AsyncSession, member: MemberContext) -> Dashbo
             for day, counts in check_counts.items()
         ],
     )
+
+
+async def _count_trucks(database: AsyncSession, member: MemberContext) -> tuple[int, int]:
+    """Count all trucks, and those with a published checklist."""
+    is_published = col(ChecklistRow.status) == ChecklistStatus.PUBLISHED
+    result = await database.exec(
+        select(func.count(), func.count().filter(is_published))
+        .select_from(TruckRow)
+        .outerjoin(ChecklistRow)
+        .where(TruckRow.org_id == member.org_id, ~col(TruckRow.deleted))
+    )
+    return result.one()
 
 
 async def _count_checks(

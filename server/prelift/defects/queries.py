@@ -1,7 +1,7 @@
 """Loads defects together with everything that their screens show."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -46,6 +46,12 @@ class DefectRecord(NamedTuple):
     driver: UserRow
     resolver: UserRow | None
 
+    @property
+    def status_key(self) -> str:
+        """The status in mail and exports, which name an open lock-out as such."""
+        is_lockout = self.defect.locks_out and self.defect.status is DefectStatus.OPEN
+        return "lockout" if is_lockout else self.defect.status
+
 
 async def get_defect(database: AsyncSession, member: MemberContext, defect_id: UUID) -> Defect:
     statement = SELECT_DEFECT_RECORDS.where(
@@ -58,12 +64,23 @@ async def get_defect(database: AsyncSession, member: MemberContext, defect_id: U
     return defect
 
 
+async def list_session_records(
+    database: AsyncSession, session_ids: Collection[UUID]
+) -> list[DefectRecord]:
+    """List the defects of the given checks: lock-outs first, then in the order reported."""
+    rows = await database.exec(
+        SELECT_DEFECT_RECORDS.where(col(DefectRow.session_id).in_(session_ids)).order_by(
+            col(DefectRow.locks_out).desc(), col(DefectRow.reported_at), col(DefectRow.id)
+        )
+    )
+    return [DefectRecord(*row) for row in rows]
+
+
 async def load_session_defects(
     database: AsyncSession, session_id: UUID, time_zone: ZoneInfo
 ) -> dict[UUID, DefectSummary]:
     """Map question ids to the defects that one check reported."""
-    rows = await database.exec(SELECT_DEFECT_RECORDS.where(DefectRow.session_id == session_id))
-    records = [DefectRecord(*row) for row in rows]
+    records = await list_session_records(database, [session_id])
     return {record.defect.question_id: _build_summary(record, time_zone) for record in records}
 
 

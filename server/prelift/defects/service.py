@@ -8,6 +8,11 @@ from prelift.core.enums import DefectStatus
 from prelift.core.errors import ConflictError, ErrorCode, InvalidInputError
 from prelift.core.time import get_current_time
 from prelift.defects.schemas import DefectResolve, DefectResolveResult
+from prelift.live.publishing import publish_to_managers, publish_to_members
+from prelift.live.schemas import (
+    DEFECTS_CHANGED,
+    TRUCKS_CHANGED,
+)
 from prelift.models import DefectRow, TruckRow
 from prelift.organisations.scope import get_scoped_row, lock_organisation
 from prelift.trucks.lockout import is_module_locked_out
@@ -32,6 +37,9 @@ async def resolve_defect(
         row.resolved_by_id = manager.user_id
         row.resolved_note = request.note
     await database.flush()
+    await publish_to_managers(database, manager.org_id, DEFECTS_CHANGED)
+    if any(row.locks_out for row in open_defects):
+        await publish_to_members(database, manager.org_id, TRUCKS_CHANGED)
 
     truck = await database.get_one(TruckRow, defect.truck_id)
     return DefectResolveResult(

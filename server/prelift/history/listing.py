@@ -1,5 +1,7 @@
 """The paged check history. It selects columns, since ORM instances cost more than the query."""
 
+from datetime import datetime
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, RowMapping, select, tuple_
@@ -47,8 +49,7 @@ async def list_history(
     conditions = build_filter_conditions(member, query)
     if query.cursor:
         cursor = decode_cursor(query.cursor)
-        sort_key = tuple_(col(CheckSessionRow.finished_at), col(CheckSessionRow.id))
-        conditions.append(sort_key < (cursor.timestamp, cursor.id))
+        conditions.append(build_keyset_condition(cursor.timestamp, cursor.id))
 
     connection = await database.connection()
     result = await connection.execute(SELECT_HISTORY.where(*conditions).limit(query.limit + 1))
@@ -59,6 +60,12 @@ async def list_history(
     if len(rows) > query.limit:
         next_cursor = encode_cursor(Cursor(timestamp=items[-1].finished_at, id=items[-1].id))
     return HistoryPage(items=items, next_cursor=next_cursor, today=get_today(member.time_zone))
+
+
+def build_keyset_condition(finished_at: datetime, session_id: UUID) -> ColumnElement[bool]:
+    """Match the checks that SELECT_HISTORY lists after the given one."""
+    sort_key = tuple_(col(CheckSessionRow.finished_at), col(CheckSessionRow.id))
+    return sort_key < (finished_at, session_id)
 
 
 def build_filter_conditions(

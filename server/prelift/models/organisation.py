@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
-from prelift.core.enums import Language, Role
+from prelift.core.enums import DefectMailPreference, Language, Role
 from prelift.core.time import get_current_time
 from prelift.models.base import create_enum_type
 
@@ -28,3 +28,8 @@ class MemberRow(SQLModel, table=True):
     org_id: UUID = Field(foreign_key="organisations.id", index=True)
     role: Role = Field(sa_type=create_enum_type(Role))
     active: bool = True
+    # True once the member has lost the manager role.
+    demoted: bool = False
+    defect_mail_preference: DefectMailPreference = Field(
+        default=DefectMailPreference.LOCKOUTS, sa_type=create_enum_type(DefectMailPreference)
+    )

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import Index
+from sqlalchemy import UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
@@ -11,7 +11,7 @@ from prelift.models.base import ScopedRow, create_enum_type
 
 class QuestionRow(ScopedRow, table=True):
     __tablename__ = "questions"
-    __table_args__ = (Index(None, "org_id"),)
+    __table_args__ = (UniqueConstraint("org_id", "starter_key"),)
 
     category: str
     texts: dict[str, str] = Field(sa_type=JSONB)
@@ -19,5 +19,7 @@ class QuestionRow(ScopedRow, table=True):
     ok_answer: AnswerValue = Field(sa_type=create_enum_type(AnswerValue))
     on_not_ok: NotOkAction = Field(sa_type=create_enum_type(NotOkAction))
     archived: bool = False
+    # The starter question that this row was imported from. Edits keep it.
+    starter_key: str | None = None
     created_at: datetime = Field(default_factory=get_current_time)
     updated_at: datetime = Field(default_factory=get_current_time)

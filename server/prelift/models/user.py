@@ -35,3 +35,13 @@ class TokenRow(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="credentials.user_id", ondelete="CASCADE", index=True)
     expires_at: datetime
+
+
+class ResetCodeRow(SQLModel, table=True):
+    __tablename__ = "reset_codes"
+
+    user_id: UUID = Field(primary_key=True, foreign_key="credentials.user_id", ondelete="CASCADE")
+    code_hash: str = Field(primary_key=True, repr=False)
+    # The manager who issued the code. None for a mailed code.
+    issued_by_id: UUID | None = Field(default=None, foreign_key="users.id")
+    expires_at: datetime

@@ -1,11 +1,18 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from prelift.accounts.schemas import Account
 from prelift.accounts.service import get_account
-from prelift.auth.dependencies import CurrentManager, CurrentUser
+from prelift.auth.dependencies import CurrentManager, CurrentUser, require_user
 from prelift.core.database import Database
 from prelift.organisations import service
-from prelift.organisations.schemas import Organisation, OrganisationCreate, OrganisationJoin
+from prelift.organisations.schemas import (
+    Organisation,
+    OrganisationCreate,
+    OrganisationJoin,
+    OrganisationUpdate,
+    TimeZoneList,
+)
+from prelift.organisations.time_zones import LISTED_TIME_ZONES
 
 router = APIRouter(prefix="/orgs", tags=["organisations"])
 
@@ -33,3 +40,26 @@ async def join_organisation(
 @router.get("/current")
 async def get_organisation(manager: CurrentManager, database: Database) -> Organisation:
     return await service.get_organisation(database, manager.org_id)
+
+
+@router.patch("/current")
+async def update_organisation(
+    body: OrganisationUpdate, manager: CurrentManager, database: Database
+) -> Organisation:
+    """Edit the organisation. A checklist takes new languages at its next publish."""
+    organisation = await service.update_organisation(database, manager.org_id, body)
+    await database.commit()
+    return organisation
+
+
+@router.post("/current/rotate-invite-code")
+async def rotate_invite_code(manager: CurrentManager, database: Database) -> Organisation:
+    organisation = await service.rotate_invite_code(database, manager.org_id)
+    await database.commit()
+    return organisation
+
+
+@router.get("/time-zones", dependencies=[Depends(require_user)])
+async def list_time_zones() -> TimeZoneList:
+    """List IANA time zone names alphabetically."""
+    return TimeZoneList(items=LISTED_TIME_ZONES)

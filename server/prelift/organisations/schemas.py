@@ -1,18 +1,17 @@
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field
 
+from prelift.core.codes import TypedCode
 from prelift.core.enums import Language
-from prelift.core.schemas import Name, Schema, SingleLine, UniqueItems
-
-_TIME_ZONE_NAMES = available_timezones() - {"localtime"}
+from prelift.core.schemas import Name, Schema, UniqueItems
+from prelift.organisations.time_zones import ACCEPTED_TIME_ZONES
 
 
 def _require_time_zone(name: str) -> str:
-    if name not in _TIME_ZONE_NAMES:
+    if name not in ACCEPTED_TIME_ZONES:
         raise ValueError("must be an IANA time zone name, such as Europe/Berlin")
     return name
 
@@ -28,7 +27,7 @@ class OrganisationCreate(Schema):
 
 
 class OrganisationJoin(Schema):
-    invite_code: Annotated[str, StringConstraints(min_length=1, max_length=40), SingleLine]
+    invite_code: TypedCode
 
 
 class OrganisationSummary(Schema):
@@ -45,3 +44,13 @@ class Organisation(OrganisationSummary):
 
     invite_code: str
     created_at: datetime
+
+
+class OrganisationUpdate(Schema):
+    name: Name | None = None
+    languages: LanguageList | None = None
+    time_zone: TimeZoneName | None = None
+
+
+class TimeZoneList(Schema):
+    items: list[str]

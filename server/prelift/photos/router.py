@@ -7,6 +7,10 @@ from prelift.auth.dependencies import CurrentMember
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.core.settings import AppSettings
+from prelift.live.publishing import publish_to_managers
+from prelift.live.schemas import (
+    CheckEvent,
+)
 from prelift.photos import service
 from prelift.photos.schemas import PhotoReceipt, PhotoSize, PhotoUpload
 from prelift.photos.storage import get_photo_path
@@ -27,7 +31,9 @@ async def upload_photo(
     settings: AppSettings,
 ) -> PhotoReceipt:
     """Store the file of a photo that the session declares, idempotently."""
-    await service.store_photo(database, member, session_id, body, settings.photo_directory)
+    await service.store_photo(database, member, session_id, body, settings)
+    event = CheckEvent(type="check_changed", session_id=session_id)
+    await publish_to_managers(database, member.org_id, event)
     await database.commit()
     return PhotoReceipt(id=body.photo_id)
 

@@ -1,4 +1,3 @@
-from pathlib import Path
 from uuid import UUID
 
 from sqlmodel import col, select, update
@@ -7,6 +6,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from prelift.auth.identity import MemberContext
 from prelift.check_sessions.queries import build_visibility_condition, get_visible_session
 from prelift.core.errors import ApiError, ErrorCode, NotFoundError
+from prelift.core.settings import Settings
+from prelift.defect_mail.outbox import queue_defect_mail
+from prelift.live.publishing import publish_to_managers
+from prelift.live.schemas import (
+    DEFECTS_CHANGED,
+)
 from prelift.models import CheckSessionRow, PhotoRow
 from prelift.photos import storage
 from prelift.photos.images import create_thumbnail
@@ -18,7 +23,7 @@ async def store_photo(
     member: MemberContext,
     session_id: UUID,
     upload: PhotoUpload,
-    photo_directory: Path,
+    settings: Settings,
 ) -> None:
     """Store a declared photo's file. The first file wins, so evidence cannot be replaced."""
     await get_visible_session(database, member, session_id)
@@ -34,14 +39,17 @@ async def store_photo(
 
     content = await upload.file.read()
     contents = {PhotoSize.FULL: content, PhotoSize.THUMBNAIL: await create_thumbnail(content)}
-    storage_key = await storage.write_photo(photo_directory, contents)
+    storage_key = await storage.write_photo(settings.photo_directory, contents)
     result = await database.exec(
         update(PhotoRow)
         .where(col(PhotoRow.id) == upload.photo_id, col(PhotoRow.storage_key).is_(None))
         .values(storage_key=storage_key)
     )
     if result.rowcount == 0:
-        await storage.delete_photo(photo_directory, storage_key)
+        await storage.delete_photo(settings.photo_directory, storage_key)
+        return
+    await queue_defect_mail(database, settings, session_id, upload.photo_id)
+    await publish_to_managers(database, member.org_id, DEFECTS_CHANGED)
 
 
 async def get_storage_key(database: AsyncSession, member: MemberContext, photo_id: UUID) -> str:

@@ -3,6 +3,10 @@ from fastapi import APIRouter
 from prelift.auth.dependencies import CurrentManager
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
+from prelift.live.publishing import publish_to_managers
+from prelift.live.schemas import (
+    CATALOGUE_CHANGED,
+)
 from prelift.questions import service
 from prelift.questions.schemas import Question, QuestionCreate, QuestionList, QuestionUpdate
 
@@ -20,6 +24,7 @@ async def create_question(
     body: QuestionCreate, manager: CurrentManager, database: Database
 ) -> Question:
     question = service.create_question(database, manager.org_id, body)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return question
 
@@ -37,6 +42,7 @@ async def update_question(
 ) -> Question:
     """Edit, archive or restore a question. Drivers see an edit after the next publish."""
     question = await service.update_question(database, manager.org_id, question_id, body)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return question
 
@@ -45,4 +51,5 @@ async def update_question(
 async def delete_question(question_id: PathId, manager: CurrentManager, database: Database) -> None:
     """Delete a question and remove it from drafts. A used one gets 409 `question_in_use`."""
     await service.delete_question(database, manager.org_id, question_id)
+    await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()

@@ -1,6 +1,6 @@
 """The manager's truck list."""
 
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import true
@@ -9,8 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from prelift.auth.identity import MemberContext
+from prelift.check_sessions.queries import build_last_check_subquery
 from prelift.core.enums import SessionState
-from prelift.core.time import convert_to_local, get_day_end, get_today
+from prelift.core.time import convert_to_local, get_today
 from prelift.members.schemas import UserSummary
 from prelift.models import IS_OPEN_DEFECT, CheckSessionRow, DefectRow, TruckRow, UserRow
 from prelift.trucks.lockout import load_lockouts
@@ -20,7 +21,7 @@ from prelift.trucks.schemas import LastCheck, TruckOverview, TruckOverviewList
 
 async def list_truck_overviews(database: AsyncSession, member: MemberContext) -> TruckOverviewList:
     today = get_today(member.time_zone)
-    last_checks = await _load_last_checks(database, member, today)
+    last_checks = await _load_last_checks(database, member)
     photo_defect_counts = await _count_open_photo_defects(database, member.org_id)
     lockouts = await load_lockouts(database, member.org_id)
 
@@ -39,20 +40,9 @@ async def list_truck_overviews(database: AsyncSession, member: MemberContext) ->
     return TruckOverviewList(items=items, today=today)
 
 
-async def _load_last_checks(
-    database: AsyncSession, member: MemberContext, today: date
-) -> dict[UUID, LastCheck]:
-    latest = (
-        select(CheckSessionRow)
-        .where(
-            CheckSessionRow.truck_id == TruckRow.id,
-            CheckSessionRow.state != SessionState.ABANDONED,
-            # A check from a phone whose clock is years ahead must not stay the latest.
-            CheckSessionRow.finished_at < get_day_end(today, member.time_zone),
-        )
-        .order_by(col(CheckSessionRow.finished_at).desc())
-        .limit(1)
-        .lateral()
+async def _load_last_checks(database: AsyncSession, member: MemberContext) -> dict[UUID, LastCheck]:
+    latest = build_last_check_subquery(
+        col(CheckSessionRow.truck_id) == TruckRow.id, member.time_zone
     )
     rows = await database.exec(
         Select[UUID, UUID, SessionState, datetime, UUID, str](

@@ -5,6 +5,10 @@ from fastapi import APIRouter, Path, Query
 from prelift.auth.dependencies import CurrentManager, CurrentMember
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
+from prelift.live.publishing import publish_to_members
+from prelift.live.schemas import (
+    TRUCKS_CHANGED,
+)
 from prelift.trucks import overview, queries, service
 from prelift.trucks.schemas import (
     ChecklistAssignment,
@@ -29,6 +33,7 @@ async def list_trucks(member: CurrentMember, database: Database) -> TruckList:
 async def create_truck(body: TruckCreate, manager: CurrentManager, database: Database) -> Truck:
     """Register a truck. A deleted, locked-out truck's module gets `truck_restore_required`."""
     truck = await service.create_truck(database, manager.org_id, body)
+    await publish_to_members(database, manager.org_id, TRUCKS_CHANGED)
     await database.commit()
     return truck
 
@@ -67,6 +72,7 @@ async def assign_checklist(
 ) -> TruckList:
     """Assign a published checklist to all of the given trucks atomically, and return them."""
     trucks = await service.assign_checklist(database, manager.org_id, body)
+    await publish_to_members(database, manager.org_id, TRUCKS_CHANGED)
     await database.commit()
     return TruckList(items=trucks)
 
@@ -83,6 +89,7 @@ async def update_truck(
 ) -> Truck:
     """Edit a truck. Changing a locked-out truck's module gets `truck_locked_out`."""
     truck = await service.update_truck(database, manager.org_id, truck_id, body)
+    await publish_to_members(database, manager.org_id, TRUCKS_CHANGED)
     await database.commit()
     return truck
 
@@ -91,6 +98,7 @@ async def update_truck(
 async def delete_truck(truck_id: PathId, manager: CurrentManager, database: Database) -> None:
     """Mark a truck as deleted. Its checks and defects stay."""
     await service.delete_truck(database, manager.org_id, truck_id)
+    await publish_to_members(database, manager.org_id, TRUCKS_CHANGED)
     await database.commit()
 
 
@@ -100,5 +108,6 @@ async def restore_truck(
 ) -> Truck:
     """Restore a deleted truck. The body can replace values, such as a reused fleet number."""
     truck = await service.restore_truck(database, manager.org_id, truck_id, body or TruckUpdate())
+    await publish_to_members(database, manager.org_id, TRUCKS_CHANGED)
     await database.commit()
     return truck

@@ -1,4 +1,4 @@
-from tests.support.api import create_user, parse_error
+from tests.support.api import PASSWORD, create_user, parse_error
 from tests.support.organisation import ORGANISATION
 
 
@@ -40,3 +40,22 @@ def test_deleting_the_sign_in_data_keeps_the_checks(org, run_sql):
 
     assert parse_error(org.driver.request("GET", "/me")) == (401, "unauthenticated")
     assert org.manager.list_values("/history", "driver")[0]["displayName"] == "Dan Driver"
+
+
+def test_deleted_account_stays_as_an_inactive_member_without_email(org):
+    org.driver.post("/me/delete", {"password": PASSWORD})
+    assert org.get_member(org.driver).items() >= {"active": False, "email": None}.items()
+    assert org.driver.request("GET", "/me").status_code == 401
+
+
+def test_deleted_accounts_email_can_sign_up_again(client):
+    user = create_user(client)
+    user.post("/me/delete", {"password": PASSWORD})
+    body = {"email": user.email, "password": PASSWORD, "displayName": "Ada", "language": "en"}
+    assert client.post("/auth/sign-up", json=body).status_code == 201
+
+
+def test_deletion_with_a_wrong_password_gets_422(org):
+    response = org.driver.request("POST", "/me/delete", {"password": "wrong"})
+    assert parse_error(response) == (422, "password_incorrect", "password")
+    assert org.driver.get("/me")["membership"]["active"]

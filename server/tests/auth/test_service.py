@@ -1,12 +1,16 @@
 import pytest
+from anyio import to_thread
 
+from prelift.auth import service
 from tests.support.api import (
+    NEW_PASSWORD,
     PASSWORD,
     ApiUser,
     create_user,
     generate_email,
     parse_error,
     parse_success,
+    request_sign_in,
     sign_in,
 )
 
@@ -72,3 +76,42 @@ def test_unknown_email_is_indistinguishable_from_a_wrong_password(client):
         for email in (create_user(client).email, generate_email())
     )
     assert (unknown.status_code, unknown.text) == (known.status_code, known.text)
+
+
+def change_password(user, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return user.request("POST", "/auth/change-password", body)
+
+
+def test_password_change_replaces_the_password(client):
+    user = create_user(client)
+    change_password(user)
+    assert request_sign_in(client, user.email).status_code == 401
+    assert request_sign_in(client, user.email, NEW_PASSWORD).is_success
+
+
+def test_password_change_leaves_only_the_returned_token_valid(client):
+    user = create_user(client)
+    other_phone = sign_in(client, user.email)
+    renewed = ApiUser(client, parse_success(change_password(user))["token"])
+    statuses = [caller.request("GET", "/me").status_code for caller in (user, other_phone, renewed)]
+    assert statuses == [401, 401, 200]
+
+
+def test_wrong_current_password_gets_422_and_keeps_the_token(client):
+    user = create_user(client)
+    response = change_password(user, "wrong")
+    assert parse_error(response) == (422, "password_incorrect", "currentPassword")
+    assert user.get("/me")["id"] == user.id
+
+
+def test_sign_in_fails_when_the_password_changes_during_verification(client, run_sql, monkeypatch):
+    user = create_user(client)
+
+    async def verify_during_change(*_):
+        statement = "UPDATE credentials SET password_hash = 'changed' WHERE user_id = $1"
+        await to_thread.run_sync(run_sql, statement, user.id)
+        return True
+
+    monkeypatch.setattr(service, "verify_password", verify_during_change)
+    assert request_sign_in(client, user.email).status_code == 401

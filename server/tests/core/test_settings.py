@@ -21,3 +21,8 @@ def test_cors_origins_are_read_as_a_json_list(monkeypatch):
     assert Settings(jwt_secret="x" * 32, photo_directory="photos").cors_origins == [
         "http://app.example"
     ]
+
+
+def test_smtp_host_requires_a_sender():
+    with pytest.raises(ValidationError, match="SMTP_FROM"):
+        Settings(jwt_secret="x" * 32, photo_directory="photos", smtp_host="localhost", smtp_from="")

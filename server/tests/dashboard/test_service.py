@@ -60,3 +60,18 @@ def test_locked_out_truck_is_listed_once_with_its_newest_shutdown(org):
             "reportedAtLocal": "2025-07-02T06:12:00",
         }
     ]
+
+
+def test_driver_count_omits_managers_and_deactivated_drivers(org):
+    org.add_driver()
+    org.update_member(org.add_driver(), active=False)
+    assert org.manager.get("/dashboard")["driverCount"] == 1
+
+
+def test_assigned_truck_count_needs_a_published_checklist(org):
+    org.add_truck()
+    org.add_truck(checklistId=org.add_published_checklist()["id"])
+    org.add_truck(checklistId=org.checklist["id"])
+    org.manager.post(f"{org.checklist_path}/withdraw")
+    dashboard = org.manager.get("/dashboard")
+    assert (dashboard["truckCount"], dashboard["assignedTruckCount"]) == (3, 1)

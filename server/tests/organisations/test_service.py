@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.support.api import create_user, parse_error
+from tests.support.api import PASSWORD, create_user, parse_error
 from tests.support.organisation import ORGANISATION
 
 
@@ -54,3 +54,40 @@ def test_deactivated_member_cannot_rejoin(org, run_sql):
     run_sql("UPDATE members SET active = false WHERE user_id = $1", org.driver.id)
     body = {"inviteCode": org.record["inviteCode"]}
     assert parse_error(org.driver.request("POST", "/orgs/join", body)) == (409, "already_member")
+
+
+def test_update_reaches_the_members_account(org):
+    changes = {"name": "North Site", "languages": ["pl", "en"], "timeZone": "Europe/Warsaw"}
+    org.manager.patch("/orgs/current", changes)
+    assert org.driver.get("/me")["organisation"] == {"id": org.record["id"], **changes}
+
+
+@pytest.mark.parametrize(
+    ("field", "value"), [("name", " "), ("languages", []), ("timeZone", "Berlin")]
+)
+def test_invalid_update_gets_422(org, field, value):
+    response = org.manager.request("PATCH", "/orgs/current", {field: value})
+    assert parse_error(response) == (422, "validation_failed", field)
+
+
+def request_join(client, organisation):
+    return create_user(client).request(
+        "POST", "/orgs/join", {"inviteCode": organisation["inviteCode"]}
+    )
+
+
+def test_rotation_replaces_the_invite_code(client, org):
+    rotated = org.manager.post("/orgs/current/rotate-invite-code")
+    assert request_join(client, org.record).status_code == 404
+    assert request_join(client, rotated).status_code == 200
+
+
+def test_organisation_without_a_manager_cannot_be_joined(client, org):
+    org.manager.post("/me/delete", {"password": PASSWORD})
+    assert request_join(client, org.record).status_code == 404
+
+
+def test_time_zone_list_omits_legacy_names(client):
+    names = set(create_user(client).get("/orgs/time-zones")["items"])
+    assert names >= {"Europe/Berlin", "America/Argentina/Buenos_Aires", "UTC"}
+    assert names.isdisjoint({"EST5EDT", "Etc/GMT+1", "US/Eastern"})

@@ -8,6 +8,7 @@ from prelift.auth.tokens import issue_token
 from prelift.models import CredentialRow, UserRow
 
 PASSWORD = "correct horse"
+NEW_PASSWORD = "battery staple"
 # Minimal cost parameters keep each test's sign-ins quick.
 PASSWORD_HASH = argon2.using(rounds=1, memory_cost=8, parallelism=1).hash(PASSWORD)
 
@@ -17,6 +18,7 @@ class ApiUser:
 
     def __init__(self, client, token, user_id=None, email=None):
         self.client = client
+        self.token = token
         self.headers = {"Authorization": f"Bearer {token}"}
         self.id = user_id
         self.email = email
@@ -68,9 +70,17 @@ def generate_email():
     return f"{uuid4().hex}@example.com"
 
 
-def sign_in(client, email):
-    response = client.post("/auth/sign-in", json={"email": email, "password": PASSWORD})
-    return ApiUser(client, parse_success(response)["token"])
+def request_sign_in(client, email, password=PASSWORD):
+    return client.post("/auth/sign-in", json={"email": email, "password": password})
+
+
+def sign_in(client, email, password=PASSWORD):
+    return ApiUser(client, parse_success(request_sign_in(client, email, password))["token"])
+
+
+def request_reset(client, email, code):
+    body = {"email": email, "code": code, "newPassword": NEW_PASSWORD}
+    return client.post("/auth/reset-password", json=body)
 
 
 def run_in_transaction(client, operation):

@@ -88,6 +88,20 @@ class OrganisationFixture:
         driver.post("/orgs/join", {"inviteCode": self.record["inviteCode"]})
         return driver
 
+    def add_manager(self):
+        manager = self.add_driver("Second Manager")
+        self.update_member(manager, role="manager")
+        return manager
+
+    def update_member(self, user, **changes):
+        return self.manager.patch(f"/members/{user.id}", changes)
+
+    def get_member(self, user):
+        return next(item for item in self.manager.get("/members")["items"] if item["id"] == user.id)
+
+    def issue_reset_code(self, user):
+        return self.manager.post(f"/members/{user.id}/reset-code")["code"]
+
     def add_question(self, **overrides):
         return self.manager.post("/questions", build_question(**overrides))
 
