@@ -11,6 +11,7 @@ import { useDefects } from '@/hooks/useDefects';
 import type { ScreenProps } from '@/navigation/routes';
 import { getPaginationProps } from '@/screens/manager/parts/pagination';
 import { usePhotoViewer } from '@/screens/manager/parts/usePhotoViewer';
+import { useScrollReset } from '@/screens/manager/parts/useScrollReset';
 
 import { DefectCard } from './DefectCard';
 
@@ -20,14 +21,13 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactElement {
   const [status, setStatus] = useState<DefectStatus>('open');
   const query = useDefects({ status, truckId: truck?.id });
   const { openPhoto, photoViewer } = usePhotoViewer();
+  const scrollResetProps = useScrollReset(status);
   const pages = query.data?.pages ?? [];
   const openLabel = [t('fleet.defects.open'), pages[0]?.openCount].join(' ').trim();
 
   return (
     <>
       <ListScreen
-        // Each status starts at the top of its list.
-        key={status}
         title={t('fleet.defects.title')}
         subtitle={truck?.fleetNumber}
         toolbar={
@@ -54,6 +54,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactElement {
           data: pages.flatMap(({ items, today }) => items.map((defect) => ({ defect, today }))),
           keyExtractor: ({ defect }) => defect.id,
           renderItem: ({ item }) => <DefectCard {...item} onOpenPhoto={openPhoto} />,
+          ...scrollResetProps,
           ...getPaginationProps(query),
         }}
       />

@@ -12,7 +12,7 @@ import { StaleDataBanner } from '@/components/shared/ErrorState';
 import type { QueryState } from '@/components/shared/QueryContent';
 import { Screen } from '@/components/shared/Screen';
 import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
-import { Banner, Button, FormInput, SwitchRow } from '@/components/ui';
+import { Banner, Button, Card, FormInput, SwitchRow } from '@/components/ui';
 import { getLockOutEffect, type LockOutEffect, planResolution } from '@/domain/defectResolution';
 import { useResolveDefect } from '@/hooks/useDefects';
 import { useServerFormErrors } from '@/hooks/useServerFormErrors';
@@ -63,6 +63,7 @@ export function ResolutionForm({ defect, query, onResolved }: ResolutionFormProp
     <Screen
       title={t('fleet.resolve.title')}
       subtitle={truck.fleetNumber}
+      variant="cards"
       footer={
         <>
           {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
@@ -78,15 +79,17 @@ export function ResolutionForm({ defect, query, onResolved }: ResolutionFormProp
       {!!query.error && !errors.root && (
         <StaleDataBanner error={query.error} onRetry={() => void query.refetch()} />
       )}
-      <AnsweredQuestion texts={defect.texts} answer={defect.answer} />
-      {relatedDefects.length > 0 && (
-        <SwitchRow
-          label={t('fleet.resolve.includeRelated', { count: relatedDefects.length })}
-          description={t('fleet.resolve.includeRelatedHint')}
-          value={relatedDefectIds.length > 0}
-          onChange={(isOn) => setAcceptedIds(isOn ? relatedDefects.map(({ id }) => id) : [])}
-        />
-      )}
+      <Card>
+        <AnsweredQuestion texts={defect.texts} answer={defect.answer} />
+        {relatedDefects.length > 0 && (
+          <SwitchRow
+            label={t('fleet.resolve.includeRelated', { count: relatedDefects.length })}
+            description={t('fleet.resolve.includeRelatedHint')}
+            value={relatedDefectIds.length > 0}
+            onChange={(isOn) => setAcceptedIds(isOn ? relatedDefects.map(({ id }) => id) : [])}
+          />
+        )}
+      </Card>
       <Banner
         {...effectAppearances[effect]}
         title={t(`fleet.resolve.before.${effect}.title`, { fleetNumber: truck.fleetNumber })}

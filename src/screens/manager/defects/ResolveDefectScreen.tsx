@@ -11,6 +11,7 @@ import { Banner, Button } from '@/components/ui';
 import type { LockOutEffect } from '@/domain/defectResolution';
 import { useDefect } from '@/hooks/useDefects';
 import type { ScreenProps } from '@/navigation/routes';
+import { PressGuard } from '@/screens/driver/parts/PressGuard';
 
 import { ResolutionForm } from './ResolutionForm';
 import { ResolutionNote } from './ResolutionNote';
@@ -32,7 +33,7 @@ export function ResolveDefectScreen({
 
   if (!defect) {
     return (
-      <Screen title={t('fleet.resolve.title')}>
+      <Screen title={t('fleet.resolve.title')} variant="cards">
         <QueryContent query={query}>{() => null}</QueryContent>
       </Screen>
     );
@@ -48,7 +49,7 @@ export function ResolveDefectScreen({
     <Screen
       title={t('fleet.resolve.title')}
       footer={
-        <>
+        <PressGuard>
           {effect === 'stillLockedOut' && (
             <Button
               variant="outline"
@@ -57,7 +58,7 @@ export function ResolveDefectScreen({
             />
           )}
           <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-        </>
+        </PressGuard>
       }
     >
       {!reportedEffect && (

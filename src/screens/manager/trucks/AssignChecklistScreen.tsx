@@ -11,6 +11,7 @@ import { useChecklists } from '@/hooks/useChecklists';
 import { useAssignChecklist, useTruckOverviews } from '@/hooks/useTrucks';
 import { getErrorMessage } from '@/i18n/errorMessage';
 import type { ScreenProps } from '@/navigation/routes';
+import { useScrollReset } from '@/screens/manager/parts/useScrollReset';
 import { spacing } from '@/theme';
 
 import { ChecklistField } from './ChecklistField';
@@ -27,6 +28,7 @@ export function AssignChecklistScreen({
   const [checklistId, setChecklistId] = useState(route.params?.checklistId ?? null);
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<Record<string, boolean>>({});
+  const scrollResetProps = useScrollReset(searchText);
   const checklist = useChecklists().data?.find(({ id }) => id === checklistId);
 
   const trucks = query.data?.items ?? [];
@@ -108,6 +110,7 @@ export function AssignChecklistScreen({
         <NoTrucksMessage isFiltered={trucks.length > 0} onClearFilters={() => setSearchText('')} />
       }
       list={{
+        ...scrollResetProps,
         data: matchingTrucks,
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (

@@ -19,14 +19,13 @@ export function DeleteTruckButton({ truck }: { truck: TruckOverview }): ReactEle
   const { fleetNumber, openDefectCount } = truck;
 
   async function deleteTruck(): Promise<void> {
-    const paragraphs = [
+    const warnings = [
       openDefectCount > 0 && t('fleet.delete.openDefects', { count: openDefectCount }),
       truck.lockedOut && t('fleet.delete.lockedOut'),
-      t('fleet.delete.message'),
-    ];
+    ].filter(Boolean);
     const isConfirmed = await confirmAction({
       title: t('fleet.delete.title', { fleetNumber }),
-      message: paragraphs.filter(Boolean).join('\n\n'),
+      message: `${warnings.join(' ')}\n\n${t('fleet.delete.message')}`.trim(),
       confirmLabel: t('fleet.delete.action'),
       isDestructive: true,
     });

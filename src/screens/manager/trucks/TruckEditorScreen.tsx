@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { RecordLoader } from '@/components/shared/RecordLoader';
 import { useTruckOverviews } from '@/hooks/useTrucks';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { TruckForm } from './TruckForm';
-import { TruckUnavailableScreen } from './TruckUnavailableScreen';
 
 export function TruckEditorScreen(props: ScreenProps<'TruckEditor'>): ReactElement {
+  const { t } = useTranslation();
   const truckId = props.route.params?.truckId;
-  const query = useTruckOverviews();
-  const trucks = query.data?.items ?? [];
-  const truck = trucks.find(({ id }) => id === truckId);
-  if (truckId && !truck) return <TruckUnavailableScreen query={query} />;
+  const { data, error, refetch } = useTruckOverviews();
+  const otherTrucks = data?.items.filter(({ id }) => id !== truckId) ?? [];
+  if (!truckId) return <TruckForm {...props} otherTrucks={otherTrucks} />;
   return (
-    <TruckForm {...props} truck={truck} otherTrucks={trucks.filter(({ id }) => id !== truckId)} />
+    <RecordLoader
+      title={t('fleet.truck.edit')}
+      query={{ data: data?.items, error, refetch }}
+      recordId={truckId}
+    >
+      {(truck) => <TruckForm {...props} truck={truck} otherTrucks={otherTrucks} />}
+    </RecordLoader>
   );
 }

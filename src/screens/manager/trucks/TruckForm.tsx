@@ -22,7 +22,7 @@ const MAXIMUM_LENGTHS = { fleetNumber: 40, model: 80, nfcModuleId: 128 };
 
 interface TruckFormProps extends ScreenProps<'TruckEditor'> {
   /** Undefined for a new truck. */
-  truck: Truck | undefined;
+  truck?: Truck;
   otherTrucks: Truck[];
 }
 
@@ -128,7 +128,8 @@ export function TruckForm({ navigation, route, truck, otherTrucks }: TruckFormPr
         label={t('fleet.truck.moduleId')}
         placeholder={t('fleet.editor.modulePlaceholder')}
         hint={truck?.lockedOut ? t('errors.truck_locked_out') : undefined}
-        readOnly={truck?.lockedOut && !formState.dirtyFields.nfcModuleId}
+        // A change that was typed before the lock-out arrived can still be undone.
+        editable={!truck?.lockedOut || !!formState.dirtyFields.nfcModuleId}
         maxLength={MAXIMUM_LENGTHS.nfcModuleId}
         autoCapitalize="none"
         autoCorrect={false}

@@ -13,6 +13,7 @@ import {
 } from '@/domain/truckStatus';
 import { useTruckOverviews } from '@/hooks/useTrucks';
 import type { ScreenProps } from '@/navigation/routes';
+import { useScrollReset } from '@/screens/manager/parts/useScrollReset';
 
 import { NoTrucksMessage } from './NoTrucksMessage';
 import { TruckCard } from './TruckCard';
@@ -25,6 +26,7 @@ export function TrucksScreen({ navigation, route }: ScreenProps<'Trucks'>): Reac
   const { items: trucks = [], today = '' } = query.data ?? {};
   const matchingTrucks = searchTrucks(trucks, searchText);
   const hasTrucks = trucks.length > 0;
+  const scrollResetProps = useScrollReset(`${selectedFilter}/${searchText}`);
 
   function clearFilters(): void {
     setSearchText('');
@@ -70,6 +72,7 @@ export function TrucksScreen({ navigation, route }: ScreenProps<'Trucks'>): Reac
       query={query}
       emptyState={<NoTrucksMessage isFiltered={hasTrucks} onClearFilters={clearFilters} />}
       list={{
+        ...scrollResetProps,
         data: sortByUrgency(filterTrucks(matchingTrucks, selectedFilter)),
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
