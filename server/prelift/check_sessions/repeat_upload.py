@@ -27,7 +27,10 @@ async def merge_session(
     upload: SessionUpload,
     questions: Sequence[SnapshotQuestion],
 ) -> SessionReceipt:
-    session = await database.get_one(CheckSessionRow, upload.id, with_for_update=True)
+    # FOR UPDATE could deadlock with a photo upload, whose outbox rows refer to the session.
+    session = await database.get_one(
+        CheckSessionRow, upload.id, with_for_update={"key_share": True}
+    )
     answers = await list_answers(database, session.id)
     photos = await list_photos(database, [session.id])
     if session.org_id != sender.org_id or not _is_same_check(session, answers, driver_id, upload):
