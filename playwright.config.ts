@@ -23,7 +23,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: [
-    { name: 'API', command: 'npx tsx e2e/support/serveApi.ts', url: `${API_URL}/health` },
+    {
+      name: 'API',
+      command: 'npx tsx e2e/support/serveApi.ts',
+      url: `${API_URL}/health`,
+      timeout: 180_000,
+    },
     { name: 'App', command: 'npx tsx e2e/support/serveApp.ts', url: APP_URL, timeout: 600_000 },
   ],
 });
