@@ -10,20 +10,26 @@ export function hasDefect(session: CheckSession, question: SnapshotQuestion): bo
   return getAnswerAction(question, session.answers[question.id]?.value) !== 'next';
 }
 
-export function canAddPhoto(session: CheckSession, question: SnapshotQuestion): boolean {
+function acceptsPhoto(session: CheckSession, question: SnapshotQuestion): boolean {
   return (
-    (session.state === 'in_progress' || session.endReason === 'shutdown') &&
     hasDefect(session, question) &&
     getQuestionPhotos(session, question.id).length < MAXIMUM_PHOTO_COUNT
   );
 }
 
+/** Whether the driver is offered the camera. */
+export function canAddPhoto(session: CheckSession, question: SnapshotQuestion): boolean {
+  const isEditable = session.state === 'in_progress' || session.endReason === 'shutdown';
+  return isEditable && acceptsPhoto(session, question);
+}
+
+/** Also keeps a photo whose check has ended while its file was being saved. */
 export function addPhoto(
   session: CheckSession,
   question: SnapshotQuestion,
   photoId: string,
 ): CheckSession {
-  if (!canAddPhoto(session, question)) return session;
+  if (!acceptsPhoto(session, question)) return session;
   const photo = { id: photoId, questionId: question.id, isUploaded: false, uploadError: null };
   return { ...session, photos: [...session.photos, photo] };
 }

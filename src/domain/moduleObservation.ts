@@ -20,6 +20,10 @@ export function applyModuleObservation(
     return { ...session, isTruckInUse: false, unlockAttemptExpiry: null };
   }
   if (session.driverId !== signedInUserId || !hasPendingUnlockAttempt(session, now)) return session;
+  return confirmUnlock(session);
+}
+
+export function confirmUnlock(session: CheckSession): CheckSession {
   return {
     ...session,
     state: 'passed',

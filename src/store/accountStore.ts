@@ -6,7 +6,7 @@ import { createRecordStore, type RecordStore, type StorageServices } from './rec
 
 const RECORD_ID = 'state';
 
-const accountSchema = z.object({
+export const accountSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),

@@ -8,7 +8,7 @@ export interface CachedTruck extends Truck {
   fetchedAt: number;
 }
 
-const cachedTruckSchema: z.ZodType<CachedTruck> = z.object({
+export const truckSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   fleetNumber: z.string(),
@@ -26,8 +26,9 @@ const cachedTruckSchema: z.ZodType<CachedTruck> = z.object({
     .nullable(),
   lockedOut: z.boolean(),
   deleted: z.boolean(),
-  fetchedAt: z.number(),
 });
+
+const cachedTruckSchema: z.ZodType<CachedTruck> = truckSchema.extend({ fetchedAt: z.number() });
 
 /** One record per organisation, with all its trucks. */
 export interface FleetStore extends RecordStore<CachedTruck[]> {

@@ -23,6 +23,12 @@ export interface RecordStore<Value> {
   loadRecords(): Promise<void>;
   getRecord(id: string): Value | undefined;
   listRecords(): Value[];
+  /** What a restart would load. It differs from `getRecord` after a failed forced update. */
+  getStoredRecord(id: string): Value | undefined;
+  /** The records with an update that has been requested and has not taken effect yet. */
+  listPendingIds(): string[];
+  /** Resolves when the updates requested so far have ended. */
+  waitForUpdates(): Promise<void>;
   /** Takes effect once it is stored. Rejects with StorageError, and changes nothing, otherwise. */
   updateRecord(id: string, update: RecordUpdate<Value>): Promise<void>;
   /** Takes effect even if the write fails, for facts that must not be ignored, like a lock-out. */
@@ -45,10 +51,19 @@ export function createRecordStore<Value>(
   const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), value: schema });
   const state = createStore<RecordState<Value>>(() => ({ records: {}, unreadableCount: 0 }));
   const mutex = new Mutex();
-  const unsavedIds = new Set<string>();
+  /** By ID, the value that storage still holds after a forced update could not be written. */
+  const outdatedRecords = new Map<string, Value | undefined>();
+  const unreadableIds = new Set<string>();
+  /** One entry per update, in the order in which they run. */
+  const pendingIds: string[] = [];
+  let isRetrying = false;
 
   function getRecord(id: string): Value | undefined {
     return state.getState().records[id];
+  }
+
+  function getStoredRecord(id: string): Value | undefined {
+    return outdatedRecords.has(id) ? outdatedRecords.get(id) : getRecord(id);
   }
 
   function parseRecord(text: string | null): Value | undefined {
@@ -73,46 +88,69 @@ export function createRecordStore<Value>(
     } catch {
       return false;
     }
-    unsavedIds.delete(id);
+    outdatedRecords.delete(id);
+    unreadableIds.delete(id);
     return true;
   }
 
-  function applyUpdate(id: string, update: RecordUpdate<Value>, isForced: boolean): Promise<void> {
-    return mutex.runExclusive(async () => {
-      const current = getRecord(id);
-      const next = update(current);
-      if (next === current) return;
-      if (!(await tryWriteRecord(id, next))) {
-        if (!isForced) throw new StorageError(`record of type "${recordType}"`);
-        unsavedIds.add(id);
-      }
-      const records = { ...state.getState().records };
-      if (next === undefined) delete records[id];
-      else records[id] = next;
-      state.setState({ records });
-    });
+  async function applyUpdate(
+    id: string,
+    update: RecordUpdate<Value>,
+    isForced: boolean,
+  ): Promise<void> {
+    const current = getRecord(id);
+    const next = update(current);
+    if (next === current) return;
+    if (!(await tryWriteRecord(id, next))) {
+      if (!isForced) throw new StorageError(`record of type "${recordType}"`);
+      outdatedRecords.set(id, getStoredRecord(id));
+    }
+    const records = { ...state.getState().records };
+    if (next === undefined) delete records[id];
+    else records[id] = next;
+    state.setState({ records, unreadableCount: unreadableIds.size });
+  }
+
+  function enqueueUpdate(
+    id: string,
+    update: RecordUpdate<Value>,
+    isForced: boolean,
+  ): Promise<void> {
+    pendingIds.push(id);
+    return mutex.runExclusive(() =>
+      applyUpdate(id, update, isForced).finally(() => pendingIds.shift()),
+    );
   }
 
   return {
     state,
     getRecord,
+    getStoredRecord,
     listRecords: () => Object.values(state.getState().records),
-    updateRecord: (id, update) => applyUpdate(id, update, false),
-    forceRecordUpdate: (id, update) => applyUpdate(id, update, true),
+    listPendingIds: () => [...pendingIds],
+    waitForUpdates: () => mutex.runExclusive(() => undefined),
+    updateRecord: (id, update) => enqueueUpdate(id, update, false),
+    forceRecordUpdate: (id, update) => enqueueUpdate(id, update, true),
 
     async loadRecords() {
       const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
       const records: Record<string, Value> = {};
       for (const [key, text] of await keyValueStorage.multiGet(keys)) {
+        const id = key.slice(keyPrefix.length);
         const value = parseRecord(text);
-        if (value !== undefined) records[key.slice(keyPrefix.length)] = value;
+        if (value === undefined) unreadableIds.add(id);
+        else records[id] = value;
       }
-      state.setState({ records, unreadableCount: keys.length - Object.keys(records).length });
+      state.setState({ records, unreadableCount: unreadableIds.size });
     },
 
-    retryFailedWrites: () =>
-      mutex.runExclusive(async () => {
-        for (const id of [...unsavedIds]) await tryWriteRecord(id, getRecord(id));
-      }),
+    async retryFailedWrites() {
+      if (outdatedRecords.size === 0 || isRetrying) return;
+      isRetrying = true;
+      await mutex.runExclusive(async () => {
+        for (const id of [...outdatedRecords.keys()]) await tryWriteRecord(id, getRecord(id));
+      });
+      isRetrying = false;
+    },
   };
 }

@@ -25,6 +25,15 @@ export function createSessionStore(
   services: StorageServices & { photoFiles: PhotoFiles },
 ): SessionStore {
   const store = createRecordStore(services, 'session', checkSessionSchema);
+  /** Each session with an active lock-out again, so that one corrupt record releases no truck. */
+  const backups = createRecordStore(services, 'lockOutBackup', checkSessionSchema);
+
+  function updateBackup(sessionId: string): Promise<void> {
+    return backups.forceRecordUpdate(sessionId, () => {
+      const session = store.getRecord(sessionId);
+      return session?.isLockOutActive ? session : undefined;
+    });
+  }
 
   /** Files go only after the record is stored, so that no stored photo lacks its file. */
   async function updateAndDeleteFiles(
@@ -40,14 +49,16 @@ export function createSessionStore(
         .filter((photoId) => !next?.photos.some((photo) => photo.id === photoId));
       return next;
     });
+    await updateBackup(sessionId);
     await Promise.allSettled(removedPhotoIds.map((id) => services.photoFiles.deletePhoto(id)));
   }
 
-  function forceSessionUpdate(sessionId: string, update: SessionUpdate): Promise<void> {
-    return store.forceRecordUpdate(
+  async function forceSessionUpdate(sessionId: string, update: SessionUpdate): Promise<void> {
+    await store.forceRecordUpdate(
       sessionId,
       (session) => session && trackRevision(session, update(session)),
     );
+    await updateBackup(sessionId);
   }
 
   return {
@@ -61,7 +72,25 @@ export function createSessionStore(
 
     async forceUpdateOfAllSessions(update) {
       const changedSessions = store.listRecords().filter((session) => update(session) !== session);
-      await Promise.all(changedSessions.map(({ id }) => forceSessionUpdate(id, update)));
+      // A pending update can bring its session into a state that `update` changes.
+      const ids = new Set([...changedSessions.map(({ id }) => id), ...store.listPendingIds()]);
+      await Promise.all([...ids].map((id) => forceSessionUpdate(id, update)));
+    },
+
+    async loadRecords() {
+      await Promise.all([store.loadRecords(), backups.loadRecords()]);
+      for (const backup of backups.listRecords()) {
+        await store.forceRecordUpdate(backup.id, (session) =>
+          !session || session.state === 'in_progress' ? backup : session,
+        );
+      }
+      for (const { id, isLockOutActive } of store.listRecords()) {
+        if (isLockOutActive || backups.getRecord(id)) await updateBackup(id);
+      }
+    },
+
+    async retryFailedWrites() {
+      await Promise.all([store.retryFailedWrites(), backups.retryFailedWrites()]);
     },
   };
 }

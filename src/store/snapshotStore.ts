@@ -5,7 +5,7 @@ import { LANGUAGES } from '@/domain/languages';
 
 import { createRecordStore, type RecordStore, type StorageServices } from './recordStore';
 
-const snapshotSchema: z.ZodType<ChecklistSnapshot> = z.object({
+export const snapshotSchema: z.ZodType<ChecklistSnapshot> = z.object({
   checklistId: z.string(),
   version: z.number(),
   qrToken: z.string(),

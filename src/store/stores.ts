@@ -53,3 +53,18 @@ export async function retryFailedWrites(stores: Stores): Promise<void> {
     [sessions, fleet, account, snapshots].map((store) => store.retryFailedWrites()),
   );
 }
+
+/**
+ * An update shows in a store only after its write. This calls `operation` at a moment when no
+ * update of a session, a truck or the account is pending, so that it reads all that the phone knows.
+ */
+export async function runWithSettledStores<Result>(
+  { sessions, fleet, account }: Stores,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  const stores = [sessions, fleet, account];
+  while (stores.some((store) => store.listPendingIds().length > 0)) {
+    await Promise.all(stores.map((store) => store.waitForUpdates()));
+  }
+  return operation();
+}

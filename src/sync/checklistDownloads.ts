@@ -1,9 +1,10 @@
 import { ApiError, hasStatus } from '@/api/apiError';
 import type { ChecklistSnapshot } from '@/api/schema';
-import { getCurrentSnapshots } from '@/store/snapshotStore';
+import { getCurrentSnapshots, snapshotSchema } from '@/store/snapshotStore';
 import type { StoreContext } from '@/store/stores';
 
 import { getMemberAccess } from './credentials';
+import { parseResponse } from './parseResponse';
 
 export function listDownloadedChecklists({ stores }: StoreContext): ChecklistSnapshot[] {
   const orgId = stores.account.getAccount()?.organisation?.id;
@@ -19,7 +20,10 @@ export async function downloadChecklist(
   const access = getMemberAccess(context);
   if (!access) throw new ApiError(403, 'membership_required');
   try {
-    const snapshot = await access.api.getSnapshot(qrToken, timeoutMs);
+    const snapshot = parseResponse(
+      snapshotSchema,
+      await access.api.getSnapshot(qrToken, timeoutMs),
+    );
     await context.stores.snapshots.saveSnapshot(access.orgId, snapshot);
     return snapshot;
   } catch (error) {

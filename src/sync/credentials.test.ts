@@ -1,4 +1,6 @@
-import { ApiError } from '@/api/apiError';
+import { ApiError, NetworkError } from '@/api/apiError';
+import type { Account } from '@/api/schema';
+import { StorageError } from '@/domain/storageError';
 import { flushPromises, TestRuntime } from '@/testing/testRuntime';
 import { changeLanguage, signOut } from '@/workflows/authentication';
 import { sendSessions } from '@/workflows/uploads';
@@ -40,6 +42,19 @@ describe('a result that is unsent at sign-out', () => {
 
     expect(app.runtime.stores.account.getAccount()?.id).toBe(otherDriver.id);
     expect(api.sessions.size).toBe(0);
+  });
+
+  test('does not block the next driver’s result when its token is unreadable', async () => {
+    const { app, api, tokenStorage } = await leaveUnsentResult('otherDriver');
+    tokenStorage.getToken = async (credentialId) => {
+      const token = tokenStorage.tokens.get(credentialId)!;
+      if (token === 'token-1') throw new Error('The token cannot be decrypted');
+      return token;
+    };
+
+    const shutdownId = await app.reportShutdown();
+
+    expect([...api.sessions.keys()]).toEqual([shutdownId]);
   });
 
   test('is sent when its author signs in again', async () => {
@@ -104,4 +119,32 @@ test('the next user of the phone gets their own language', async () => {
   await app.signIn(app.device.otherDriver);
 
   expect(app.runtime.stores.account.getAccountState().language).toBe('pl');
+});
+
+test('a sign-out ends a check that is still being stored', async () => {
+  const app = await TestRuntime.createSignedIn();
+  app.delayWrites(200);
+  const sessionId = app.startCheck();
+  await flushPromises();
+
+  void signOut(app.runtime);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(app.device.api.sessions.get(await sessionId)?.state).toBe('abandoned');
+});
+
+test('a token that cannot be stored fails the sign-in with a StorageError', async () => {
+  const app = await TestRuntime.createSignedIn();
+  await signOut(app.runtime);
+  app.device.tokenStorage.failures.failNext('setToken');
+
+  await expect(app.signIn(app.device.otherDriver)).rejects.toThrow(StorageError);
+});
+
+test('JSON from a gateway signs nobody in', async () => {
+  const app = await TestRuntime.createSignedIn();
+  await signOut(app.runtime);
+  app.device.api.handlers.getAccount = async () => ({}) as Account;
+
+  await expect(app.signIn(app.device.otherDriver)).rejects.toThrow(NetworkError);
 });

@@ -1,7 +1,10 @@
 import { ApiError } from '@/api/apiError';
+import type { Truck } from '@/api/schema';
+import { buildTruck } from '@/testing/fixtures';
 import { TestRuntime } from '@/testing/testRuntime';
 import { signOut } from '@/workflows/authentication';
 import { getTruckReadiness } from '@/workflows/checkStart';
+import { synchronizeWithServer } from '@/workflows/runtime';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -10,10 +13,10 @@ function getReadiness(app: TestRuntime) {
   return getTruckReadiness(app.runtime, app.device.truck.nfcModuleId).kind;
 }
 
-/** The server reads its trucks now, and the response arrives when the result is called. */
+/** The server reads its records now, and the responses arrive when the result is called. */
 async function startSlowRefresh({ device, runtime }: TestRuntime) {
   device.api.responseDelayMs = 1_000;
-  void runtime.truckRefresher.refreshFleet();
+  void synchronizeWithServer(runtime);
   await jest.advanceTimersByTimeAsync(0);
   device.api.responseDelayMs = 0;
   return () => jest.advanceTimersByTimeAsync(1_000);
@@ -89,4 +92,49 @@ test('a 403 stops unlocks even after the phone goes offline', async () => {
   app.device.setOnline(false);
 
   expect(await app.unlockTruck(sessionId)).toBe('inactive_member');
+});
+
+test('a late response does not undo a 403', async () => {
+  const app = await TestRuntime.createSignedIn();
+  const sessionId = await app.passCheck();
+  const deliverResponse = await startSlowRefresh(app);
+  app.device.api.refuseCalls('listTrucks', new ApiError(403, 'membership_inactive'));
+  await app.runtime.truckRefresher.refreshFleet();
+
+  await deliverResponse();
+  app.device.setOnline(false);
+
+  expect(await app.unlockTruck(sessionId)).toBe('inactive_member');
+});
+
+test('a late response does not restore a replaced module', async () => {
+  const app = await TestRuntime.createSignedIn();
+  const deliverResponse = await startSlowRefresh(app);
+  app.device.api.trucks = [buildTruck({ nfcModuleId: 'module-9' })];
+  await app.runtime.truckRefresher.refreshFleet();
+
+  await deliverResponse();
+
+  expect(getReadiness(app)).toBe('not_registered');
+});
+
+test('another organisation’s truck with the same module does not end the lock-out', async () => {
+  const app = await TestRuntime.createSignedIn();
+  const sessionId = await app.reportShutdown();
+  await signOut(app.runtime);
+  app.device.otherDriver.organisation!.id = 'org-2';
+  app.device.api.trucks = [buildTruck({ id: 'truck-9', orgId: 'org-2' })];
+
+  await app.signIn(app.device.otherDriver);
+
+  expect(app.getSession(sessionId).isLockOutActive).toBe(true);
+});
+
+test('JSON from a gateway leaves the cached trucks as they are', async () => {
+  const app = await TestRuntime.createSignedIn();
+  app.device.api.handlers.getTruckByModule = async () => ({}) as Truck;
+
+  await app.runtime.truckRefresher.refreshTruck(app.device.truck.nfcModuleId);
+
+  expect(getReadiness(app)).toBe('ready');
 });

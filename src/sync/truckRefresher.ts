@@ -3,12 +3,16 @@ import type { Truck } from '@/api/schema';
 import type { CheckSession } from '@/domain/checkSession';
 import { findLockedOutTruck } from '@/domain/lockOut';
 import { isAcknowledged } from '@/domain/sessionUpload';
+import { truckSchema } from '@/store/fleetStore';
 import type { StoreContext } from '@/store/stores';
 
 import { getMemberAccess, type MemberAccess, updateCachedAccount } from './credentials';
+import { parseResponse } from './parseResponse';
 
 /** How long a driver at a truck waits for the server before the cache is used. */
 export const TAP_REFRESH_TIMEOUT_MS = 2_000;
+
+const trucksSchema = truckSchema.array();
 
 type TruckRefreshOutcome = 'refreshed' | 'unreachable' | 'refused';
 
@@ -23,48 +27,61 @@ interface TruckRequest {
   coversTruck(truck: Truck): boolean;
 }
 
-/** What the phone knew when a request started. */
-interface RequestStart {
+interface TruckResponse {
+  request: TruckRequest;
+  trucksById: ReadonlyMap<string, Truck>;
+}
+
+interface ActiveRequest {
   orgId: string;
-  requestNumber: number;
-  /** Lock-outs that the server already had, so that its response accounts for them. */
+  /** Lock-outs that the server had when the request started, so that its response covers them. */
   acknowledgedLockOuts: CheckSession[];
+  /** Responses to other requests that have arrived since. Any of them can be the newer one. */
+  concurrentResponses: TruckResponse[];
+}
+
+function indexById<Item extends Truck>(trucks: readonly Item[]): Map<string, Item> {
+  return new Map(trucks.map((truck) => [truck.id, truck]));
+}
+
+/** Whether `truck` is free to use, and no concurrent response says otherwise. */
+function canRelease(truck: Truck, { concurrentResponses }: ActiveRequest): boolean {
+  const isContradicted = concurrentResponses.some(({ request, trucksById }) => {
+    const other = trucksById.get(truck.id);
+    if (!other) return request.coversTruck(truck);
+    return other.lockedOut || other.nfcModuleId !== truck.nfcModuleId;
+  });
+  return !truck.lockedOut && !isContradicted;
 }
 
 export function createTruckRefresher(context: StoreContext): TruckRefresher {
   const { services, stores } = context;
-  let requestCount = 0;
-  /** By truck ID, the `requestCount` when a response last reported it locked out or removed. */
-  const restrictionMarks = new Map<string, number>();
+  const activeRequests = new Set<ActiveRequest>();
 
-  /** Responses can arrive out of order, so only a request started later lifts a restriction. */
-  function canRelease(truck: Truck, start: RequestStart): boolean {
-    return !truck.lockedOut && start.requestNumber > (restrictionMarks.get(truck.id) ?? 0);
-  }
-
-  function cacheTrucks(trucks: Truck[], request: TruckRequest, start: RequestStart): Promise<void> {
+  function cacheTrucks(
+    { request, trucksById }: TruckResponse,
+    active: ActiveRequest,
+  ): Promise<void> {
     const fetchedAt = services.clock.getTime();
-    const reportedIds = new Set(trucks.map(({ id }) => id));
-    return stores.fleet.forceRecordUpdate(start.orgId, (cachedTrucks = []) => {
-      const trucksById = new Map(cachedTrucks.map((truck) => [truck.id, truck]));
-      for (const truck of cachedTrucks) {
-        if (reportedIds.has(truck.id) || !request.coversTruck(truck)) continue;
-        restrictionMarks.set(truck.id, requestCount);
-        trucksById.delete(truck.id);
-      }
-      for (const truck of trucks) {
-        if (truck.lockedOut) restrictionMarks.set(truck.id, requestCount);
-        else if (!canRelease(truck, start)) continue;
-        trucksById.set(truck.id, { ...truck, fetchedAt });
-      }
-      return [...trucksById.values()];
+    const acceptedTrucks = [...trucksById.values()]
+      .filter((truck) => truck.lockedOut || canRelease(truck, active))
+      .map((truck) => ({ ...truck, fetchedAt }));
+    return stores.fleet.forceRecordUpdate(active.orgId, (cachedTrucks = []) => {
+      const registeredTrucks = cachedTrucks.filter(
+        (truck) => trucksById.has(truck.id) || !request.coversTruck(truck),
+      );
+      return [...indexById([...registeredTrucks, ...acceptedTrucks]).values()];
     });
   }
 
-  async function releaseLockOuts(trucks: Truck[], start: RequestStart): Promise<void> {
-    for (const session of start.acknowledgedLockOuts) {
-      const truckId = findLockedOutTruck(session, stores.fleet.listTrucks(start.orgId))?.id;
-      if (!trucks.some((truck) => truck.id === truckId && canRelease(truck, start))) continue;
+  async function releaseLockOuts(
+    { trucksById }: TruckResponse,
+    active: ActiveRequest,
+  ): Promise<void> {
+    for (const session of active.acknowledgedLockOuts) {
+      const cachedTruck = findLockedOutTruck(session, stores.fleet.listTrucks(active.orgId));
+      const truck = cachedTruck && trucksById.get(cachedTruck.id);
+      if (!truck || !canRelease(truck, active)) continue;
       await stores.sessions.forceSessionUpdate(session.id, (current) => ({
         ...current,
         isLockOutActive: false,
@@ -87,22 +104,28 @@ export function createTruckRefresher(context: StoreContext): TruckRefresher {
   async function runRequest(request: TruckRequest): Promise<TruckRefreshOutcome> {
     const access = getMemberAccess(context);
     if (!access) return 'refused';
-    requestCount += 1;
-    const start = {
+    const active: ActiveRequest = {
       orgId: access.orgId,
-      requestNumber: requestCount,
       acknowledgedLockOuts: stores.sessions
         .listRecords()
+        // Another organisation can register the same module, and knows nothing of the defect.
+        .filter((session) => session.orgId === access.orgId)
         .filter((session) => session.isLockOutActive && isAcknowledged(session)),
+      concurrentResponses: [],
     };
+    activeRequests.add(active);
     let trucks: Truck[];
     try {
-      trucks = await request.fetchTrucks(access);
+      trucks = parseResponse(trucksSchema, await request.fetchTrucks(access));
     } catch (error) {
       return handleFailure(error, access);
+    } finally {
+      activeRequests.delete(active);
     }
-    await cacheTrucks(trucks, request, start);
-    await releaseLockOuts(trucks, start);
+    const response = { request, trucksById: indexById(trucks) };
+    activeRequests.forEach((other) => other.concurrentResponses.push(response));
+    await cacheTrucks(response, active);
+    await releaseLockOuts(response, active);
     stores.network.setState({ isFleetStale: false });
     return 'refreshed';
   }

@@ -1,6 +1,9 @@
 import { ApiError, NetworkError } from '@/api/apiError';
 import { getSyncState, getUploadError } from '@/domain/sessionUpload';
+import { brakeQuestion, buildSnapshot, MINUTE_MS, tyreQuestion } from '@/testing/fixtures';
+import { createTestDevice } from '@/testing/testDevice';
 import { flushPromises, TestRuntime } from '@/testing/testRuntime';
+import { addDefectPhoto, dispatchRunnerEvent, leaveCheck } from '@/workflows/checkProgress';
 import { sendSessions } from '@/workflows/uploads';
 
 jest.useFakeTimers();
@@ -117,6 +120,115 @@ test('a missing photo file is reported, and the other photos are sent', async ()
 
   expect(getUploadError(app.getSession(sessionId))).toBe('file_missing');
   expect(app.device.api.photoIds.size).toBe(2);
+});
+
+test('sends at once when the phone changes from mobile data to the site’s LAN', async () => {
+  const { api, connectivity } = app.device;
+  api.isOffline = true;
+  const sessionId = await app.passCheck();
+
+  api.isOffline = false;
+  connectivity.store.setState({ isConnected: true });
+  await flushPromises();
+
+  expect(api.sessions.has(sessionId)).toBe(true);
+});
+
+test('a record that always gets a 500 does not block a later shutdown', async () => {
+  const { api, otherTruck } = app.device;
+  api.refuseCalls('uploadSession', new ApiError(500, 'internal_error'));
+  await app.passCheck();
+
+  const id = await app.reportShutdown(otherTruck);
+
+  expect(api.getCalls('uploadSession').pop()?.parameters).toMatchObject([{ id }]);
+});
+
+test('an outage costs one request per retry, whatever the backlog', async () => {
+  app.device.setOnline(false);
+  await app.passCheck();
+  await app.passCheck();
+  app.device.api.refuseCalls('uploadSession', new ApiError(503, null));
+
+  await reconnectPhone();
+
+  expect(app.device.api.getCalls('uploadSession')).toHaveLength(1);
+});
+
+test('a check that was left on a full disk and resumed reaches the server with all its answers', async () => {
+  const { api, keyValueStorage } = app.device;
+  const sessionId = await app.startCheck();
+  keyValueStorage.failures.failAlways('setItem');
+  await leaveCheck(app.runtime, sessionId);
+  await flushPromises();
+  await app.restartApp();
+  keyValueStorage.failures.clearFailures();
+
+  await app.answerQuestion(sessionId, brakeQuestion, 'no');
+  await flushPromises();
+
+  // The server refuses a second upload whose answers differ from those of the first.
+  expect(api.getCalls('uploadSession')).toMatchObject([{ parameters: [{ state: 'failed' }] }]);
+});
+
+test('a shutdown is sent even if it cannot be stored', async () => {
+  const sessionId = await app.startCheck();
+  app.device.keyValueStorage.failures.failAlways('setItem');
+
+  await app.answerQuestion(sessionId, brakeQuestion, 'no');
+  await flushPromises();
+
+  expect(app.device.api.sessions.get(sessionId)?.state).toBe('failed');
+});
+
+test('a photo that is confirmed as its check expires is sent', async () => {
+  const sessionId = await app.startCheck();
+  await app.answerQuestion(sessionId, brakeQuestion);
+  await app.answerQuestion(sessionId, tyreQuestion, 'yes');
+  app.device.clock.advanceTime(31 * MINUTE_MS);
+
+  await addDefectPhoto(app.runtime, sessionId, tyreQuestion, 'file:///cache/tyre.jpg');
+  await flushPromises();
+
+  expect(app.device.api.photoIds.size).toBe(1);
+});
+
+test('a check with 20 photos is synced only when the server has the last one', async () => {
+  const device = createTestDevice();
+  const questions = ['a', 'b', 'c', 'd'].map((id) => ({ ...tyreQuestion, id }));
+  device.api.snapshots = [buildSnapshot({ questions })];
+  app = await TestRuntime.createSignedIn(device);
+  const sessionId = await app.startCheck();
+  for (const question of questions) await app.reportDefect(sessionId, question, 5);
+  const photoCountsWhenSynced: number[] = [];
+  app.runtime.stores.sessions.state.subscribe(() => {
+    const isSynced = getSyncState(app.getSession(sessionId)) === 'synced';
+    if (isSynced) photoCountsWhenSynced.push(device.api.photoIds.size);
+  });
+  device.api.responseDelayMs = 100;
+
+  await dispatchRunnerEvent(app.runtime, sessionId, { type: 'submit' });
+  await jest.advanceTimersByTimeAsync(450);
+  device.setOnline(false);
+  await jest.advanceTimersByTimeAsync(3_000);
+  expect(device.api.photoIds.size).toBe(4);
+  device.setOnline(true);
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(photoCountsWhenSynced).toEqual([20]);
+});
+
+test('500 checks made offline keep each storage key small, and are all sent', async () => {
+  const { api, keyValueStorage } = app.device;
+  app.device.setOnline(false);
+  for (let count = 0; count < 500; count += 1) await app.passCheck();
+  const valueLengths = [...keyValueStorage.items.values()].map((value) => value.length);
+  await app.restartApp();
+
+  await reconnectPhone();
+
+  expect(Math.max(...valueLengths)).toBeLessThan(2_000);
+  expect(api.sessions.size).toBe(500);
 });
 
 describe('a refused session', () => {

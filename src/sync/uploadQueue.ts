@@ -1,8 +1,8 @@
 import { hasStatus, isTransientError } from '@/api/apiError';
-import type { CheckSession } from '@/domain/checkSession';
+import { type CheckSession, isSessionOpen } from '@/domain/checkSession';
 import { getRetryDelayMs } from '@/domain/retrySchedule';
 import { getPrunableSessions } from '@/domain/sessionRetention';
-import { getNextUploadTask, hasPendingUpload } from '@/domain/sessionUpload';
+import { getNextUploadTask, hasPendingUpload, type UploadTask } from '@/domain/sessionUpload';
 import type { StoreContext } from '@/store/stores';
 
 import { getApiClient, removeCredential } from './credentials';
@@ -34,19 +34,48 @@ export function createUploadQueue(context: StoreContext): UploadQueue {
     return findByUser(session.driverId) ?? findByUser(delegateIds.get(session.id));
   }
 
-  /** Returns false if there is nothing to send. */
-  async function sendNextTask(): Promise<boolean> {
-    const task = getNextUploadTask(stores.sessions.listRecords().filter(findCredentialId));
-    const credentialId = task && findCredentialId(task.session);
-    if (!task || !credentialId) return false;
+  /** A restart would resume this check, and the server refuses other answers under the same ID. */
+  function isEndUnsaved({ id, endReason }: CheckSession): boolean {
+    return endReason !== 'shutdown' && stores.sessions.getStoredRecord(id)?.state === 'in_progress';
+  }
+
+  /** Resolves false if this session must wait, and rejects if all sessions must. */
+  async function trySendTask(task: UploadTask): Promise<boolean> {
+    const credentialId = findCredentialId(task.session);
+    if (!credentialId || isEndUnsaved(task.session)) return false;
+    const [token] = await Promise.allSettled([services.tokenStorage.getToken(credentialId)]);
+    if (token.status === 'rejected') return false;
     stores.network.setState({ uploadingSessionId: task.session.id });
     try {
       await runUploadTask(context, getApiClient(context, credentialId), task);
+      return true;
     } catch (error) {
-      if (!hasStatus(error, 401)) throw error;
-      await removeCredential(context, credentialId);
+      if (hasStatus(error, 401)) {
+        await removeCredential(context, credentialId);
+        return true;
+      }
+      // Unlike an outage, a 500 or a file error can come from this one session, on every retry.
+      if (hasStatus(error, 500)) return false;
+      if (isTransientError(error)) throw error;
+      services.crashReporter.recordError(error);
+      return false;
     }
-    return true;
+  }
+
+  /** Resolves false if a session was left for a retry. */
+  async function sendTasks(): Promise<boolean> {
+    const deferredIds = new Set<string>();
+    while (!isStopped) {
+      const task = getNextUploadTask(
+        stores.sessions
+          .listRecords()
+          .filter((session) => !deferredIds.has(session.id) && findCredentialId(session)),
+      );
+      if (!task) break;
+      if (await trySendTask(task)) setFailureCount(0);
+      else deferredIds.add(task.session.id);
+    }
+    return deferredIds.size === 0;
   }
 
   async function revokeSignedOutCredentials(): Promise<void> {
@@ -54,7 +83,8 @@ export function createUploadQueue(context: StoreContext): UploadQueue {
     for (const { id } of credentials) {
       const isNeeded = stores.sessions
         .listRecords()
-        .some((session) => hasPendingUpload(session) && findCredentialId(session) === id);
+        .filter((session) => hasPendingUpload(session) || isSessionOpen(session))
+        .some((session) => findCredentialId(session) === id);
       if (id === signedIn?.credentialId || isNeeded) continue;
       try {
         await getApiClient(context, id).signOut();
@@ -70,17 +100,22 @@ export function createUploadQueue(context: StoreContext): UploadQueue {
     stores.network.setState({ isUploadDelayed: count > 0 });
   }
 
+  function scheduleRetry(): void {
+    setFailureCount(failureCount + 1);
+    if (isStopped) return;
+    retryTimer = setTimeout(() => void sendPending(), getRetryDelayMs(failureCount));
+  }
+
   async function drainQueue(): Promise<void> {
     clearTimeout(retryTimer);
     try {
-      while (!isStopped && (await sendNextTask())) setFailureCount(0);
+      const isComplete = await sendTasks();
       await revokeSignedOutCredentials();
-      setFailureCount(0);
+      if (isComplete) setFailureCount(0);
+      else scheduleRetry();
     } catch (error) {
       if (!isTransientError(error)) services.crashReporter.recordError(error);
-      setFailureCount(failureCount + 1);
-      if (!isStopped)
-        retryTimer = setTimeout(() => void sendPending(), getRetryDelayMs(failureCount));
+      scheduleRetry();
     }
     stores.network.setState({ uploadingSessionId: null });
     const prunableSessions = getPrunableSessions(stores.sessions.listRecords());

@@ -20,6 +20,19 @@ export function flushPromises(): Promise<void> {
   return jest.advanceTimersByTimeAsync(0);
 }
 
+export function waitForTimer(durationMs: number) {
+  return new Promise<void>((resolve) => setTimeout(resolve, durationMs));
+}
+
+export function buildTapOptions(): TapOptions {
+  return {
+    prompt: 'Tap the truck',
+    signal: new AbortController().signal,
+    describeFailure: (reason) => reason,
+    onPhaseChange: () => undefined,
+  };
+}
+
 interface TapScenario extends TapFaults {
   tag?: SimulatedTag;
   /** Runs while the reader waits for the tag. */
@@ -54,6 +67,13 @@ export class TestRuntime {
     await flushPromises();
   }
 
+  /** Each later write to the key-value storage ends after `delayMs`. */
+  delayWrites(delayMs: number) {
+    const storage = this.device.keyValueStorage;
+    const setItem = storage.setItem.bind(storage);
+    storage.setItem = (key, value) => waitForTimer(delayMs).then(() => setItem(key, value));
+  }
+
   getSession(sessionId: string): CheckSession {
     const session = this.runtime.stores.sessions.getRecord(sessionId);
     if (!session) throw new Error(`Session "${sessionId}" is not stored`);
@@ -78,19 +98,24 @@ export class TestRuntime {
     });
   }
 
+  async reportDefect(sessionId: string, question: SnapshotQuestion, photoCount: number) {
+    await this.answerQuestion(sessionId, question, question.okAnswer === 'yes' ? 'no' : 'yes');
+    for (let index = 0; index < photoCount; index += 1) {
+      await addDefectPhoto(this.runtime, sessionId, question, `file:///cache/${index}.jpg`);
+    }
+    await dispatchRunnerEvent(this.runtime, sessionId, {
+      type: 'finish_report',
+      questionId: question.id,
+      isPhotoUnavailable: false,
+    });
+  }
+
   /** With a `photoCount`, the check reports a tyre defect. */
   async passCheck({ truck = this.device.truck, photoCount = 0 } = {}) {
     const sessionId = await this.startCheck(truck);
     await this.answerQuestion(sessionId, brakeQuestion);
-    await this.answerQuestion(sessionId, tyreQuestion, photoCount > 0 ? 'yes' : 'no');
-    for (let index = 0; index < photoCount; index += 1) {
-      await addDefectPhoto(this.runtime, sessionId, tyreQuestion, `file:///cache/${index}.jpg`);
-    }
-    await dispatchRunnerEvent(this.runtime, sessionId, {
-      type: 'finish_report',
-      questionId: tyreQuestion.id,
-      isPhotoUnavailable: false,
-    });
+    if (photoCount > 0) await this.reportDefect(sessionId, tyreQuestion, photoCount);
+    else await this.answerQuestion(sessionId, tyreQuestion);
     await this.answerQuestion(sessionId, mirrorQuestion);
     await dispatchRunnerEvent(this.runtime, sessionId, { type: 'submit' });
     await flushPromises();
@@ -110,12 +135,7 @@ export class TestRuntime {
     { tag = this.device.truckModule, beforeTap, ...faults }: TapScenario = {},
   ) {
     const { nfcReader, api } = this.device;
-    const outcome = operation({
-      prompt: 'Tap the truck',
-      signal: new AbortController().signal,
-      describeFailure: (reason) => reason,
-      onPhaseChange: () => undefined,
-    }).catch(getTapFailureReason);
+    const outcome = operation(buildTapOptions()).catch(getTapFailureReason);
     await jest.advanceTimersByTimeAsync(api.responseDelayMs);
     await beforeTap?.();
     if (nfcReader.isWaiting) void nfcReader.tap(tag, faults);

@@ -1,6 +1,9 @@
 import type { Language, SignInRequest } from '@/api/schema';
 import { abandonSession } from '@/domain/checkSession';
+import { StorageError } from '@/domain/storageError';
+import { accountSchema } from '@/store/accountStore';
 import { refreshAccount } from '@/sync/accountRefresh';
+import { parseResponse } from '@/sync/parseResponse';
 
 import { type Runtime, synchronizeWithServer } from './runtime';
 
@@ -12,15 +15,18 @@ export async function signIn(runtime: Runtime, request: SignInRequest): Promise<
 export async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
   const { services, stores } = runtime;
   const credential = { getToken: async () => token, onUnauthorized: () => undefined };
-  const account = await services.createApiClient(credential).getAccount();
+  const response = await services.createApiClient(credential).getAccount();
+  const account = parseResponse(accountSchema, response);
   const credentialId = services.createUuid();
-  await services.tokenStorage.setToken(credentialId, token);
+  await services.tokenStorage.setToken(credentialId, token).catch(() => {
+    throw new StorageError('token');
+  });
   await stores.account.updateState((state) => ({
     ...state,
     signedIn: { credentialId, account },
     credentials: [...state.credentials, { id: credentialId, userId: account.id }],
     // On a shared phone each user gets their own language, unless they have just chosen one.
-    language: state.isLanguageUnsent ? state.language : account.language,
+    language: state.isLanguageUnsent ? state.language : response.language,
   }));
   void synchronizeWithServer(runtime);
 }

@@ -4,7 +4,7 @@ import { createPassiveTag } from '@dev/standIns/nfc/simulatedTag';
 
 import { signOut } from './authentication';
 import { identifyTruck } from './checkStart';
-import { lockTruck } from './interlock';
+import { lockTruck, unlockTruck } from './interlock';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -96,6 +96,18 @@ describe('no command is written', () => {
     expect(truckModule.receivedCommands).toEqual([]);
   });
 
+  test('if a lock-out has arrived and is still being stored', async () => {
+    const { app, sessionId, truck, truckModule } = await createPass();
+    const beforeTap = () => {
+      app.delayWrites(200);
+      truck.lockedOut = true;
+      setTimeout(() => void app.runtime.truckRefresher.refreshFleet(), 100);
+    };
+
+    expect(await app.unlockTruck(sessionId, { beforeTap })).toBe('locked_out');
+    expect(truckModule.receivedCommands).toEqual([]);
+  });
+
   test('if the clock is set back after the pass was seen expired', async () => {
     const { app, sessionId, clock } = await createPass();
     clock.advanceTime(11 * MINUTE_MS);
@@ -136,6 +148,24 @@ describe('confirmation', () => {
     },
   );
 
+  test('never comes from another phone’s unlock after a tap that wrote no command', async () => {
+    const { app, sessionId, truckModule } = await createPass();
+    const controller = new AbortController();
+    const beforeTap = () => {
+      app.delayWrites(200);
+      setTimeout(() => controller.abort(), 100);
+    };
+    await app.runTap(
+      (options) => unlockTruck(app.runtime, sessionId, { ...options, signal: controller.signal }),
+      { beforeTap },
+    );
+    truckModule.setStatus('unlocked');
+
+    const result = await app.runTap((options) => identifyTruck(app.runtime, options));
+
+    expect(result).toMatchObject({ kind: 'already_unlocked' });
+  });
+
   test('never comes from a passive tag', async () => {
     const { app, sessionId, truckModule } = await createPass();
     const tag = createPassiveTag(truckModule.readContent());
@@ -153,6 +183,18 @@ describe('confirmation', () => {
 
     expect(await app.unlockTruck(sessionId)).toBe('unlocked');
     expect(api.sessions.get(sessionId)).toMatchObject({ state: 'passed', unlockConfirmed: true });
+  });
+
+  test('is stored if a 401 signs the driver out between the command and its reply', async () => {
+    const { app, sessionId, api } = await createPass();
+    const beforeTap = () => {
+      api.userIdsByToken.clear();
+      setTimeout(() => void app.runtime.truckRefresher.refreshFleet(), 100);
+    };
+
+    await app.unlockTruck(sessionId, { beforeTap });
+
+    expect(app.getSession(sessionId).unlockConfirmed).toBe(true);
   });
 
   test('is not possible after the command has expired', async () => {

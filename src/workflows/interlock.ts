@@ -1,7 +1,7 @@
 import type { Truck } from '@/api/schema';
 import type { CheckSession } from '@/domain/checkSession';
 import { isTruckLockedOut } from '@/domain/lockOut';
-import { applyModuleObservation } from '@/domain/moduleObservation';
+import { applyModuleObservation, confirmUnlock } from '@/domain/moduleObservation';
 import { hasPendingUnlockAttempt } from '@/domain/sessionExpiry';
 import {
   encodeUnlockCommand,
@@ -10,6 +10,7 @@ import {
   type ModuleStatus,
 } from '@/domain/truckProtocol';
 import { evaluateUnlock } from '@/domain/unlockPolicy';
+import { runWithSettledStores } from '@/store/stores';
 
 import { TapFailure, tapModule, type TapOptions } from './moduleTap';
 import { expireSessions, type Runtime } from './runtime';
@@ -43,10 +44,20 @@ export async function unlockTruck(
       ...session,
       unlockAttemptExpiry: commandExpiry,
     }));
-    // A lock-out can arrive while the attempt is stored. Nothing is awaited from here to the write.
-    assertUnlockAllowed(runtime, sessionId, status.moduleId);
-    const command = encodeUnlockCommand(sessionId, commandExpiry);
-    await recordModuleStatus(runtime, await sendCommand(command, 'unlocked'));
+    // A lock-out can arrive while the attempt is stored, so the decision is made again.
+    await runWithSettledStores(stores, async () => {
+      try {
+        if (options.signal.aborted) throw new TapFailure('cancelled');
+        assertUnlockAllowed(runtime, sessionId, status.moduleId);
+      } catch (error) {
+        await discardUnlockAttempt(runtime, sessionId);
+        throw error;
+      }
+      // Nothing is awaited between the decision and the write.
+      return sendCommand(encodeUnlockCommand(sessionId, commandExpiry), 'unlocked');
+    });
+    // The reply to this very command counts, whatever has happened to the clock or the sign-in.
+    await stores.sessions.forceSessionUpdate(sessionId, confirmUnlock);
   });
 }
 
@@ -90,6 +101,14 @@ export function recordModuleStatus(
   return stores.sessions.forceUpdateOfAllSessions((session) =>
     applyModuleObservation(session, observation),
   );
+}
+
+/** An attempt without a command would take another phone's unlock for its own. */
+function discardUnlockAttempt({ stores }: Runtime, sessionId: string): Promise<void> {
+  return stores.sessions.forceSessionUpdate(sessionId, (session) => ({
+    ...session,
+    unlockAttemptExpiry: null,
+  }));
 }
 
 function getSession({ stores }: Runtime, sessionId: string): CheckSession {

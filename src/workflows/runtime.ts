@@ -30,9 +30,12 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
 export function startRuntime(runtime: Runtime): () => void {
   const { services, stores } = runtime;
   const unsubscribe = services.connectivity.subscribe((isConnected) => {
-    const wasConnected = stores.network.getState().isConnected;
+    const previous = stores.network.getState();
     stores.network.setState({ isConnected });
-    if (isConnected && !wasConnected) void synchronizeWithServer(runtime);
+    // A change from mobile data to the site's Wi-Fi has no disconnected state in between.
+    const wasUnreachable =
+      !previous.isConnected || previous.isUploadDelayed || previous.isFleetStale;
+    if (isConnected && wasUnreachable) void synchronizeWithServer(runtime);
   });
   const maintenanceTimer = setInterval(() => {
     void expireSessions(runtime);
