@@ -108,6 +108,21 @@ test('checklists and editor', async ({ app, demo, page, captureLoaded }) => {
   await page.mouse.wheel(0, 2000);
   await expect(app.getText('Rental trucks, peak season')).toBeInViewport();
   await captureLoaded('checklists-list-end', t('catalogue.checklists.sections.withdrawn'));
+  await app.pressTitle('Rental trucks, peak season');
+  await captureLoaded('checklists-editor-withdrawn', t('catalogue.order.hint'));
+});
+
+test('draft with sixty questions', async ({ app, organisation, captureLoaded }) => {
+  const { t } = app;
+  const { name } = await organisation.createDraftChecklist(await organisation.createQuestions(60));
+  await app.signIn(organisation.manager);
+  await app.openChecklists();
+  await app.pressTitle(name);
+  await app.selectMenuAction(t('catalogue.checklistMenu.actions.delete'));
+  await captureLoaded('checklists-delete', t('catalogue.checklistMenu.deleteTitle'));
+  await app.pressButton(t('common.cancel'));
+  await app.pressTitle('14');
+  await captureLoaded('checklists-position-sixty', t('catalogue.order.moveTo'));
 });
 
 test('first checklist and unpublished changes', async ({ app, organisation, captureLoaded }) => {

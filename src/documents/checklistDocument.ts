@@ -34,9 +34,10 @@ const STYLES = `
   .code { flex: none; align-self: flex-start; padding: 4pt; border: 1pt solid ${colors.inputBorder}; border-radius: 12pt; }
   .code svg { display: block; width: 85mm; height: 85mm; }
   li { display: block; padding: 6pt 0 6pt 28pt; border-top: 0.5pt solid ${colors.inputBorder}; break-inside: avoid; }
-  .question { font-size: 11pt; }
+  .row { display: flex; align-items: baseline; gap: 12pt; }
+  .question { flex: 1; font-size: 11pt; }
   .number { display: inline-block; width: 28pt; margin-left: -28pt; color: ${colors.primary700}; }
-  .notes { font-size: 8.5pt; }
+  .notes { width: 118pt; font-size: 8.5pt; text-align: right; }
 `;
 
 export async function createChecklistDocument(
@@ -108,8 +109,10 @@ function renderQuestions(
     ];
     return html`
       <li>
-        <p class="question" lang="${textLanguage}"><b class="number">${index + 1}.</b>${text}</p>
-        <p class="notes secondary">${notes.filter(Boolean).join(' · ')}</p>
+        <div class="row">
+          <p class="question" lang="${textLanguage}"><b class="number">${index + 1}.</b>${text}</p>
+          <p class="notes secondary">${notes.filter(Boolean).join(' · ')}</p>
+        </div>
       </li>
     `;
   });

@@ -11,19 +11,23 @@ import { Badge, BadgeRow, Card, IconButton, ListRow } from '@/components/ui';
 import type { Navigation } from '@/navigation/routes';
 import { colors, spacing } from '@/theme';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function ChecklistCard({ checklist }: { checklist: Checklist }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const { id: checklistId, name, area, version, questionCount, truckCount } = checklist;
   const isPublished = checklist.status === 'published';
+  const questionTotal = t('common.questionCount', { count: questionCount }).replace(
+    ' ',
+    NO_BREAK_SPACE,
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <ListRow
           title={name}
-          subtitle={[area, t('common.questionCount', { count: questionCount })]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={[area, questionTotal].filter(Boolean).join(' · ')}
           {...(isPublished && { trailing: null })}
           onPress={() => navigation.navigate('ChecklistEditor', { checklistId })}
         >

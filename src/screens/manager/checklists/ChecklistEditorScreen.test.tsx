@@ -48,7 +48,7 @@ test('a retry after a failed publish creates no second checklist', async () => {
 
 test('a published checklist can be republished only with a change', async () => {
   await openEditor();
-  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
 
   await pressControl('radio', 'Heavy');
 

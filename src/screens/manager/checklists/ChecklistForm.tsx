@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { Screen } from '@/components/shared/Screen';
 import { SegmentedField } from '@/components/shared/SegmentedField';
 import { Banner, Button, FormInput } from '@/components/ui';
 import { canPublish, INTENSITIES, MAX_CHECKLIST_TEXT_LENGTH } from '@/domain/checklistEditing';
+import type { Navigation } from '@/navigation/routes';
 
 import { buttonRowStyles } from './buttonRowStyles';
 import { ChecklistMenu } from './ChecklistMenu';
@@ -23,6 +26,7 @@ interface ChecklistFormProps {
 
 export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
   const { form, pendingAction, submitForm, allowLeaving } = useChecklistForm(checklist);
   const { control, setFocus, setValue } = form;
   const { errors, isDirty } = useFormState({ control });
@@ -33,7 +37,14 @@ export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormPro
     setValue('questionIds', pickedQuestionIds, { shouldDirty: true, shouldValidate: true });
   }, [pickedQuestionIds, setValue]);
 
-  const footer = (
+  const qrButton = checklist && (
+    <Button
+      label={t('catalogue.checklistMenu.actions.showQr')}
+      icon={QrCode}
+      onPress={() => navigation.navigate('ChecklistQr', { checklistId: checklist.id })}
+    />
+  );
+  const submitActions = (
     <>
       {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
       {/* The error at the top of a long question list can be scrolled out of view. */}
@@ -45,14 +56,14 @@ export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormPro
           label={t('catalogue.checklistEditor.saveDraft')}
           variant="outline"
           isBusy={pendingAction === 'save'}
-          isDisabled={!hasChanges || pendingAction === 'publish'}
+          isDisabled={pendingAction === 'publish'}
           style={buttonRowStyles.button}
           onPress={() => submitForm('save')}
         />
         <Button
           label={t('catalogue.checklistEditor.publish')}
           isBusy={pendingAction === 'publish'}
-          isDisabled={!hasChanges || pendingAction === 'save'}
+          isDisabled={pendingAction === 'save'}
           style={buttonRowStyles.button}
           onPress={() => submitForm('publish')}
         />
@@ -65,7 +76,7 @@ export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormPro
       title={t(`catalogue.checklistEditor.${checklist ? 'editTitle' : 'newTitle'}`)}
       variant="cards"
       headerAction={checklist && <ChecklistMenu checklist={checklist} onDeleted={allowLeaving} />}
-      footer={footer}
+      footer={hasChanges || pendingAction ? submitActions : qrButton}
     >
       {checklist && <ChecklistStatusBanner checklist={checklist} hasChanges={hasChanges} />}
       <FormInput

@@ -25,7 +25,7 @@ export function QrCard({ snapshot }: { snapshot: ChecklistSnapshot }): ReactElem
         <Badge label={t('common.questionCount', { count: questions.length })} />
       </View>
       <View accessible role="img" aria-label={t('catalogue.qr.code')} style={styles.code}>
-        <QRCode value={createChecklistLink(qrToken)} size={isCompact ? 180 : 232} />
+        <QRCode value={createChecklistLink(qrToken)} size={isCompact ? 172 : 216} />
       </View>
       <Caption isCentered>{t('catalogue.qr.explanation')}</Caption>
     </Card>

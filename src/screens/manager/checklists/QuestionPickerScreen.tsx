@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CheckboxCard } from '@/components/shared/CheckboxCard';
 import { ListScreen } from '@/components/shared/ListScreen';
 import { showToast } from '@/components/shared/toast';
 import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
@@ -12,8 +13,8 @@ import { addQuestions, MAX_QUESTION_COUNT, removeQuestion } from '@/domain/check
 import type { ScreenProps } from '@/navigation/routes';
 
 import { buttonRowStyles } from './buttonRowStyles';
-import { QuestionCheckbox } from './QuestionCheckbox';
 import { NoQuestionsMessage } from '../questions/NoQuestionsMessage';
+import { QuestionSummary } from '../questions/QuestionSummary';
 import { useQuestionList } from '../questions/useQuestionList';
 
 /** The selection is a route parameter, so that the question editor can add a new question to it. */
@@ -87,15 +88,15 @@ export function QuestionPickerScreen({
         list.hasQuestions ? list.noMatchesMessage : <NoQuestionsMessage onAdd={writeQuestion} />
       }
       list={{
-        data: list.matchingQuestions,
+        ...list.listProps,
         extraData: questionIds,
-        keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
-          <QuestionCheckbox
-            question={item}
-            isSelected={questionIds.includes(item.id)}
+          <CheckboxCard
+            isChecked={questionIds.includes(item.id)}
             onPress={() => toggleQuestion(item.id)}
-          />
+          >
+            <QuestionSummary question={item} />
+          </CheckboxCard>
         ),
       }}
       footer={list.hasQuestions && footer}

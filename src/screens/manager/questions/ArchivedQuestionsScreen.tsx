@@ -25,8 +25,7 @@ export function ArchivedQuestionsScreen(): ReactElement {
       query={list.query}
       emptyState={list.hasQuestions ? list.noMatchesMessage : emptyMessage}
       list={{
-        data: list.matchingQuestions,
-        keyExtractor: ({ id }) => id,
+        ...list.listProps,
         renderItem: ({ item }) => <QuestionCard question={item} />,
       }}
     />

@@ -11,7 +11,6 @@ import { IconButton } from '@/components/ui';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useDeleteQuestion, useQuestions } from '@/hooks/useQuestions';
 
-import { getUsageParameters } from './questionUsage';
 import { useArchiveToggle } from './useArchiveToggle';
 
 interface DeleteQuestionButtonProps {
@@ -32,12 +31,15 @@ export function DeleteQuestionButton({
   const deletion = useDeleteQuestion(question.id);
   const archiving = useArchiveToggle(question);
 
-  async function offerArchiving(usedQuestion: Question): Promise<void> {
-    const reason = t('catalogue.deleteQuestion.blockedReason', getUsageParameters(usedQuestion, t));
-    if (usedQuestion.archived) return showToast(reason, 'warning');
+  async function offerArchiving({ usedBy, archived }: Question): Promise<void> {
+    const reason = [
+      t('catalogue.deleteQuestion.blockedReason', { count: usedBy.length }),
+      ...usedBy.map(({ name }) => `• ${name}`),
+    ].join('\n');
+    if (archived) return showToast(reason, 'warning');
     const isConfirmed = await confirmAction({
       title: t('catalogue.deleteQuestion.blockedTitle'),
-      message: `${reason} ${t('catalogue.deleteQuestion.archiveOffer')}`,
+      message: `${reason}\n\n${t('catalogue.deleteQuestion.archiveOffer')}`,
       confirmLabel: t('catalogue.deleteQuestion.archiveInstead'),
     });
     if (isConfirmed) archiving.toggleArchived();

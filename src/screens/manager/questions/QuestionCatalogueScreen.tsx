@@ -36,8 +36,7 @@ export function QuestionCatalogueScreen({
         list.hasQuestions ? list.noMatchesMessage : <NoQuestionsMessage onAdd={addQuestion} />
       }
       list={{
-        data: list.matchingQuestions,
-        keyExtractor: ({ id }) => id,
+        ...list.listProps,
         renderItem: ({ item }) => <QuestionCard question={item} />,
       }}
       floatingButton={

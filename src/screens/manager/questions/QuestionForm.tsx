@@ -21,7 +21,6 @@ import { ConsequenceFields } from './ConsequenceFields';
 import { DeleteQuestionButton } from './DeleteQuestionButton';
 import { createQuestionSchema } from './questionSchema';
 import { QuestionTextsField } from './QuestionTextsField';
-import { getUsageParameters } from './questionUsage';
 
 interface QuestionFormProps {
   /** Undefined creates a question. */
@@ -103,7 +102,9 @@ export function QuestionForm({
       <CategoryField control={control} categories={categories} />
       <ConsequenceFields control={control} />
       {!!question?.usedBy.length && (
-        <Banner>{t('catalogue.questionEditor.usedBy', getUsageParameters(question, t))}</Banner>
+        <Banner title={t('catalogue.questionEditor.usedBy', { count: question.usedBy.length })}>
+          {t('catalogue.questionEditor.republishNotice')}
+        </Banner>
       )}
       {question && !question.archived && <ArchiveQuestionButton question={question} />}
     </Screen>

@@ -12,17 +12,16 @@ import { useQuestionLanguages, useQuestionTitle } from '@/hooks/useQuestions';
 
 interface QuestionSummaryProps {
   question: Question;
-  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** A question's text and badges, for use inside a Card. */
-export function QuestionSummary({ question, ...rowProps }: QuestionSummaryProps): ReactElement {
+export function QuestionSummary({ question, trailing }: QuestionSummaryProps): ReactElement {
   const { t } = useTranslation();
   const getTitle = useQuestionTitle();
   const missingLanguages = getMissingLanguages(question.texts, useQuestionLanguages());
   return (
-    <RowContent title={getTitle(question)} {...rowProps}>
+    <RowContent title={getTitle(question)} trailing={trailing}>
       <BadgeRow>
         {question.onNotOk === 'shutdown' ? (
           <Badge tone="danger" icon={Lock} label={t('catalogue.questions.locksTruck')} />

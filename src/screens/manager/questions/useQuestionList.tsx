@@ -1,3 +1,4 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { StateMessage } from '@/components/shared/StateMessage';
 import { Button, Chip, ChipRow, SearchField } from '@/components/ui';
 import { filterQuestions, getUsedCategories } from '@/domain/questionCatalogue';
 import { useQuestions } from '@/hooks/useQuestions';
+import { useScrollReset } from '@/screens/manager/parts/useScrollReset';
 
 import { getCategoryOptions } from './categoryOptions';
 
@@ -17,6 +19,7 @@ interface QuestionList {
   /** Whether the list has any question before the search and the category filter apply. */
   hasQuestions: boolean;
   matchingQuestions: Question[];
+  listProps: Omit<FlashListProps<Question>, 'renderItem'>;
   selectedCategory: string | undefined;
   toolbar: ReactNode;
   noMatchesMessage: ReactElement;
@@ -28,11 +31,15 @@ export function useQuestionList(isListed: (question: Question) => boolean): Ques
   const query = useQuestions();
   const [searchText, setSearchText] = useState('');
   const [requestedCategory, setRequestedCategory] = useState<string | null>(null);
-  const questions = query.data?.filter(isListed) ?? [];
+  const questions = useNewQuestionsFirst(query.data).filter(isListed);
   const hasQuestions = questions.length > 0;
   const categories = getUsedCategories(questions);
   // A category's chip disappears with its last question.
   const category = categories.find((candidate) => candidate === requestedCategory) ?? null;
+  const matchingQuestions = filterQuestions(questions, { searchText, category }, (value) =>
+    getCategoryLabel(value, t),
+  );
+  const scrollResetProps = useScrollReset(`${category}/${searchText}/${questions[0]?.id}`);
 
   function clearFilters(): void {
     setSearchText('');
@@ -46,9 +53,8 @@ export function useQuestionList(isListed: (question: Question) => boolean): Ques
   return {
     query,
     hasQuestions,
-    matchingQuestions: filterQuestions(questions, { searchText, category }, (value) =>
-      getCategoryLabel(value, t),
-    ),
+    matchingQuestions,
+    listProps: { ...scrollResetProps, data: matchingQuestions, keyExtractor: ({ id }) => id },
     selectedCategory: category ?? undefined,
     toolbar: (hasQuestions || query.isPending) && (
       <>
@@ -80,4 +86,13 @@ export function useQuestionList(isListed: (question: Question) => boolean): Ques
       </StateMessage>
     ),
   };
+}
+
+/** The server lists the oldest first, which would put a question that was just written out of view. */
+function useNewQuestionsFirst(questions: Question[] | undefined): Question[] {
+  const [initialIds, setInitialIds] = useState<Set<string>>();
+  if (questions && !initialIds) setInitialIds(new Set(questions.map(({ id }) => id)));
+  if (!questions || !initialIds) return [];
+  const newQuestions = questions.filter(({ id }) => !initialIds.has(id)).reverse();
+  return [...newQuestions, ...questions.filter(({ id }) => initialIds.has(id))];
 }
