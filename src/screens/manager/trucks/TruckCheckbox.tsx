@@ -1,16 +1,15 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
 
 import type { Truck } from '@/api/schema';
+import { CheckboxCard } from '@/components/shared/CheckboxCard';
 import { Badge, Card, RowContent } from '@/components/ui';
 import { colors } from '@/theme';
 
 interface TruckCheckboxProps {
   truck: Truck;
-  /** The truck already has the chosen checklist. */
+  /** The truck already has the chosen checklist, so there is nothing to select. */
   isAssigned: boolean;
   isSelected: boolean;
   onChange: (isSelected: boolean) => void;
@@ -23,30 +22,25 @@ export function TruckCheckbox({
   onChange,
 }: TruckCheckboxProps): ReactElement {
   const { t } = useTranslation();
-  const Icon = isAssigned || isSelected ? SquareCheck : Square;
-  const isHighlighted = isSelected && !isAssigned;
-  const checklistName = truck.checklist?.name ?? t('fleet.trucks.statuses.noChecklist');
-  return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isAssigned || isSelected}
-      disabled={isAssigned}
-      onPress={() => onChange(!isSelected)}
-      style={({ pressed }) => pressed && styles.pressed}
-    >
-      <Card style={isHighlighted && styles.highlighted}>
+  if (isAssigned) {
+    return (
+      <Card>
         <RowContent
-          leading={<Icon size={26} color={isHighlighted ? colors.primary700 : colors.iconMuted} />}
+          leading={<Check size={26} color={colors.iconMuted} />}
           title={truck.fleetNumber}
-          subtitle={[truck.model, !isAssigned && checklistName].filter(Boolean).join(' · ')}
-          badge={isAssigned && <Badge label={t('fleet.assign.assigned')} />}
+          subtitle={truck.model}
+          badge={<Badge label={t('fleet.assign.assigned')} />}
         />
       </Card>
-    </Pressable>
+    );
+  }
+  const checklistName = truck.checklist?.name ?? t('fleet.trucks.statuses.noChecklist');
+  return (
+    <CheckboxCard isChecked={isSelected} onPress={() => onChange(!isSelected)}>
+      <RowContent
+        title={truck.fleetNumber}
+        subtitle={[truck.model, checklistName].filter(Boolean).join(' · ')}
+      />
+    </CheckboxCard>
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.7 },
-  highlighted: { backgroundColor: colors.primary50 },
-});
