@@ -20,6 +20,8 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
   return {
     today: TODAY,
     truckCount: 2,
+    assignedTruckCount: 2,
+    driverCount: 2,
     checklistCount: 4,
     publishedChecklistCount: 1,
     todayCheckCount: 31,
