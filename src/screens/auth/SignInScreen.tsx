@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,83 +7,84 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod';
 
-import type { SignInRequest } from '@/api/schema';
-import { Logo } from '@/components/shared/Logo';
 import { ScrollScreen } from '@/components/shared/Screen';
-import { useIsCompact } from '@/components/shared/useIsCompact';
-import { Banner, Button, FormInput, Text } from '@/components/ui';
+import { Banner, Button, FormInput } from '@/components/ui';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useRuntime } from '@/hooks/useRuntime';
-import { getErrorMessage } from '@/i18n/errorMessage';
-import { colors, spacing } from '@/theme';
-import { signIn } from '@/workflows/authentication';
+import type { ScreenProps } from '@/navigation/routes';
+import { createAccountFields, getNextKeyProps } from '@/screens/parts/accountFields';
+import { spacing } from '@/theme';
+import { signInWithPassword } from '@/workflows/account';
+import { hasSignInMarker } from '@/workflows/signInMarker';
 
-import { LanguageButton } from './LanguageButton';
+import { SignInHeader } from './SignInHeader';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompact();
-  const schema = z.object({
-    email: z
-      .string()
-      .trim()
-      .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, t('auth.emailInvalid')),
-    password: z.string().min(1, t('auth.passwordRequired')),
+  const { data: wasTokenRefused } = useQuery({
+    queryKey: ['signInMarker'],
+    queryFn: () => hasSignInMarker(runtime),
   });
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(schema),
+  const { email, currentPassword } = createAccountFields(t);
+  const form = useForm({
+    resolver: zodResolver(z.object({ email: email.schema, password: currentPassword.schema })),
     defaultValues: { email: '', password: '' },
   });
-  const mutation = useMutation({
-    mutationFn: (request: SignInRequest) => signIn(runtime, request),
+  const { submitForm, isPending, errorMessage } = useFormSubmission(form, {
+    onSubmit: (request) => signInWithPassword(runtime, request),
   });
-  const submitForm = (): void => void handleSubmit((request) => mutation.mutate(request))();
 
   return (
     <ScrollScreen header={<View style={{ height: insets.top }} />}>
-      <LanguageButton />
-      <View style={[styles.brand, !isCompact && styles.spaciousBrand]}>
-        <Logo size={isCompact ? 56 : 96} />
-        <Text role="heading" variant="display" style={!isCompact && styles.name}>
-          Prelift
-        </Text>
-        <Text color={colors.textSecondary} isCentered>
-          {t('auth.tagline')}
-        </Text>
-      </View>
+      <SignInHeader />
+      {wasTokenRefused && !errorMessage && (
+        <Banner tone="warning" title={t('auth.revoked.title')}>
+          {t('auth.revoked.message')}
+        </Banner>
+      )}
       <FormInput
-        control={control}
+        {...email.inputProps}
+        {...getNextKeyProps(() => form.setFocus('password'))}
+        control={form.control}
         name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
       />
-      <FormInput
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
-      {mutation.error && <Banner tone="danger">{getErrorMessage(mutation.error, t)}</Banner>}
+      <View>
+        <FormInput
+          {...currentPassword.inputProps}
+          control={form.control}
+          name="password"
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+        <Button
+          variant="ghost"
+          size="sm"
+          label={t('auth.forgot.link')}
+          style={styles.link}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      </View>
       <View style={styles.actions}>
-        <Button label={t('auth.signIn')} isBusy={mutation.isPending} onPress={submitForm} />
+        {!!errorMessage && <Banner tone="danger">{errorMessage}</Banner>}
+        <Button label={t('auth.signIn')} isBusy={isPending} onPress={submitForm} />
+        <Button
+          variant="outline"
+          label={t('auth.signUp.title')}
+          onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
+        />
       </View>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: spacing.xs },
-  spaciousBrand: { marginTop: spacing.sm, marginBottom: spacing.xl },
-  name: { marginTop: spacing.lg },
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: 10, paddingTop: spacing.sm },
+  link: {
+    alignSelf: 'flex-end',
+    marginTop: spacing.xs,
+    marginRight: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: 10 },
 });

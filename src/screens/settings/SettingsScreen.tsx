@@ -1,22 +1,28 @@
 import Constants from 'expo-constants';
 import Globe from 'lucide-react-native/icons/globe';
-import UserRound from 'lucide-react-native/icons/user-round';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/shared/Avatar';
 import { LanguageSheet } from '@/components/shared/LanguageSheet';
 import { Screen } from '@/components/shared/Screen';
-import { Badge, BadgeRow, Caption, ListCard, ListRow } from '@/components/ui';
+import { Badge, BadgeRow, Caption, ListCard, ListRow, SectionHeading } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/domain/languages';
 import { useAccount } from '@/hooks/useAccount';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLanguage } from '@/i18n/useLanguage';
+import type { ScreenProps } from '@/navigation/routes';
 import { changeLanguage } from '@/workflows/authentication';
 
+import { DefectMailRow } from './DefectMailRow';
 import { SignOutButton } from './SignOutButton';
 import { UploadSection } from './UploadSection';
 
-export function SettingsScreen(): ReactElement | null {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement | null {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const account = useAccount();
@@ -24,15 +30,20 @@ export function SettingsScreen(): ReactElement | null {
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   if (!account) return null;
   const { membership, organisation } = account;
+  const isManager = membership?.role === 'manager' && membership.active;
 
   return (
-    <Screen title={t('settings.title')} variant="cards">
+    <Screen title={t('settings.title')} variant="cards" footer={<SignOutButton />}>
       <ListCard>
-        <ListRow icon={UserRound} title={account.displayName} subtitle={account.email}>
+        <ListRow
+          leading={<Avatar name={account.displayName} />}
+          title={account.displayName}
+          subtitle={account.email}
+        >
           {membership && organisation && (
             <BadgeRow>
               <Badge tone="info" label={t(`settings.roles.${membership.role}`)} />
-              <Badge label={organisation.name} />
+              {!isManager && <Badge label={organisation.name} />}
             </BadgeRow>
           )}
         </ListRow>
@@ -43,9 +54,39 @@ export function SettingsScreen(): ReactElement | null {
           subtitle={LANGUAGE_NAMES[language]}
           onPress={() => setIsChoosingLanguage(true)}
         />
+        {isManager && (
+          <ListRow
+            icon={Warehouse}
+            tone="neutral"
+            title={t('team.organisation.title')}
+            subtitle={organisation?.name}
+            onPress={() => navigation.navigate('Organisation')}
+          />
+        )}
+        {isManager && <DefectMailRow />}
       </ListCard>
       <UploadSection />
-      <SignOutButton />
+      <SectionHeading title={t('settings.account')} />
+      <ListCard>
+        <ListRow
+          icon={UserRoundPen}
+          tone="neutral"
+          title={t('account.name.title')}
+          onPress={() => navigation.navigate('ChangeName')}
+        />
+        <ListRow
+          icon={KeyRound}
+          tone="neutral"
+          title={t('account.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon={Trash}
+          tone="neutral"
+          title={t('account.delete.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListCard>
       <Caption isCentered>Prelift {Constants.expoConfig?.version}</Caption>
       {isChoosingLanguage && (
         <LanguageSheet

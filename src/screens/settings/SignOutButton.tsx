@@ -1,7 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useConfirm } from '@/components/shared/ConfirmDialog';
 import { Button } from '@/components/ui';
@@ -9,8 +8,7 @@ import { isSessionOpen } from '@/domain/checkSession';
 import { isUnsent } from '@/domain/sessionUpload';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useOwnSessions } from '@/hooks/useSessions';
-import { spacing } from '@/theme';
-import { signOut } from '@/workflows/authentication';
+import { signOutOnRequest } from '@/workflows/account';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -30,21 +28,15 @@ export function SignOutButton(): ReactElement {
       message: consequences.filter(Boolean).join(' '),
       confirmLabel: t('settings.signOut'),
     });
-    if (isConfirmed) await signOut(runtime);
+    if (isConfirmed) await signOutOnRequest(runtime);
   }
 
   return (
-    <View style={styles.container}>
-      <Button
-        variant="outline"
-        icon={LogOut}
-        label={t('settings.signOut')}
-        onPress={() => void confirmSignOut()}
-      />
-    </View>
+    <Button
+      variant="outline"
+      icon={LogOut}
+      label={t('settings.signOut')}
+      onPress={() => void confirmSignOut()}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { marginTop: 'auto', paddingTop: spacing.md },
-});
