@@ -39,7 +39,8 @@ const isolationZones = [
   {
     target: './src/components',
     from: './src/api',
-    message: 'Components use only the generated types of src/api.',
+    except: ['./apiError.ts'],
+    message: 'Components use only the generated types and the errors of src/api.',
   },
   { target: './src/domain', from: ['i18n', 'theme'].map(getSourcePath) },
   {
@@ -51,7 +52,7 @@ const isolationZones = [
 
 /** The generated API types are allowed in every layer. */
 function allowGeneratedTypes(zone) {
-  return zone.from === './src/api' ? { ...zone, except: ['./schema.d.ts'] } : zone;
+  return zone.from === './src/api' ? { ...zone, except: [...zone.except, './schema.d.ts'] } : zone;
 }
 
 const barrelImports = [

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createHttpApiClient } from '@/api/httpApiClient';
 import { createHttpClient } from '@/api/httpClient';
+import { createLiveEventConnector } from '@/api/liveEvents';
 import { App } from '@/App';
 import type { AppServices } from '@/services/appServices';
 import { deviceCamera } from '@/services/camera/deviceCamera';
@@ -24,6 +25,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. See .env.example.'
 const services: AppServices = {
   crashReporter: createCrashlyticsReporter(),
   createApiClient: (credential) => createHttpApiClient(createHttpClient(apiUrl, credential)),
+  connectToLiveEvents: createLiveEventConnector(apiUrl),
   nfcReader: createDeviceNfcReader(),
   camera: deviceCamera,
   photoFiles: devicePhotoFiles,

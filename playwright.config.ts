@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/scripts/chromium';
-import { API_URL, APP_PORT, APP_URL } from './e2e/support/settings';
+import { APP_PORT, APP_URL, SECOND_API_URL } from './e2e/support/settings';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -26,7 +26,7 @@ export default defineConfig({
     {
       name: 'API',
       command: 'npx tsx e2e/support/serveApi.ts',
-      url: `${API_URL}/health`,
+      url: `${SECOND_API_URL}/health`,
       timeout: 180_000,
     },
     { name: 'App', command: 'npx tsx e2e/support/serveApp.ts', url: APP_URL, timeout: 600_000 },

@@ -84,7 +84,10 @@ test('acceptance 3: photo branch', async ({ device, organisation }) => {
     ]);
 });
 
-test('acceptance 4: shutdown branch, on the driver’s phone', async ({ device, organisation }) => {
+test('a shutdown reports the truck’s and the server’s confirmation', async ({
+  device,
+  organisation,
+}) => {
   const { driver, truck } = await prepareDriver(device, organisation, [
     { onNotOk: 'shutdown' },
     {},

@@ -1,7 +1,8 @@
 import type { ApiClient, ApiClientFactory } from '@/api/apiClient';
 import { ApiError, hasStatus, NetworkError } from '@/api/apiError';
 import type { ApiCredential } from '@/api/httpClient';
-import type { Account, ChecklistSnapshot, SessionUpload, Truck } from '@/api/schema';
+import type { LiveEventConnector, LiveEventListener } from '@/api/liveEvents';
+import type { Account, ChecklistSnapshot, LiveEvent, SessionUpload, Truck } from '@/api/schema';
 
 type MethodName = keyof ApiClient;
 type Method = (...parameters: unknown[]) => Promise<unknown>;
@@ -26,6 +27,7 @@ export class FakeApi {
   readonly calls: ApiCall[] = [];
   /** Responses for methods without a built-in one, or in place of it. */
   readonly handlers: Partial<ApiClient> = {};
+  readonly liveListeners = new Set<LiveEventListener>();
   isOffline = false;
   /** A call takes effect at once, and its response arrives after this delay or times out. */
   responseDelayMs = 0;
@@ -38,6 +40,15 @@ export class FakeApi {
         (...parameters) =>
           this.sendCall(method, parameters, credential),
     });
+
+  readonly connectToLiveEvents: LiveEventConnector = (_token, listener) => {
+    this.liveListeners.add(listener);
+    return () => this.liveListeners.delete(listener);
+  };
+
+  publishEvent(event: LiveEvent): void {
+    this.liveListeners.forEach((listener) => listener.onEvent(event));
+  }
 
   /** Makes `method` fail until its entry in `handlers` is deleted. */
   refuseCalls(method: MethodName, error: Error): void {

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { NetworkError } from '@/api/apiError';
 import { createHttpApiClient } from '@/api/httpApiClient';
 import { createHttpClient, type HttpClient } from '@/api/httpClient';
+import { createLiveEventConnector, type LiveEventConnector } from '@/api/liveEvents';
 import type { AppServices } from '@/services/appServices';
 import type { TokenStorage } from '@/services/storage/storage';
 
@@ -30,6 +31,7 @@ export async function createSimulation(
     ...platformServices,
     createApiClient: (credential) =>
       createHttpApiClient(addOfflineSwitch(createHttpClient(apiUrl, credential), device)),
+    connectToLiveEvents: addDisconnection(createLiveEventConnector(apiUrl), device),
     tokenStorage: observeTokens(platformServices.tokenStorage, device),
     keyValueStorage: AsyncStorage,
     camera: device.camera,
@@ -47,6 +49,24 @@ function addOfflineSwitch(httpClient: HttpClient, device: SimulatedDevice): Http
       device.connectivity.isConnected
         ? httpClient.sendRequest(config)
         : Promise.reject(new NetworkError('The simulated device is offline')),
+  };
+}
+
+function addDisconnection(
+  connector: LiveEventConnector,
+  device: SimulatedDevice,
+): LiveEventConnector {
+  return (token, listener) => {
+    const closeSocket = device.connectivity.isConnected ? connector(token, listener) : undefined;
+    const unsubscribe = device.connectivity.subscribe((isConnected) => {
+      if (isConnected) return;
+      closeSocket?.();
+      listener.onClose(false);
+    });
+    return () => {
+      unsubscribe();
+      closeSocket?.();
+    };
   };
 }
 

@@ -3,6 +3,7 @@ import { test as baseTest, type BrowserContext, expect } from '@playwright/test'
 import type { Language } from '@/api/schema';
 
 import { createDevice, type Device } from './device';
+import { SECOND_APP_URL } from './settings';
 import { TestOrganisation } from './testOrganisation';
 
 interface Fixtures {
@@ -11,7 +12,8 @@ interface Fixtures {
   organisation: TestOrganisation;
   /** The phone in `page`, with the app open. */
   device: Device;
-  /** Another phone with the app open. It has its own storage and its own truck modules. */
+  /** Opens another phone, with its own storage and truck modules, on the second server process. */
+  openDevice: () => Promise<Device>;
   secondDevice: Device;
   /** Uncaught errors and reported crashes. The test fails unless this is empty at its end. */
   pageErrors: Error[];
@@ -42,14 +44,20 @@ export const test = baseTest.extend<Fixtures>({
     await provide(device);
   },
 
-  secondDevice: async ({ browser, pageErrors }, provide) => {
-    const context = await browser.newContext();
-    collectErrors(context, pageErrors);
-    const device = createDevice(await context.newPage());
-    await device.openApp();
-    await provide(device);
-    await context.close();
+  openDevice: async ({ browser, pageErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext({ baseURL: SECOND_APP_URL });
+      contexts.push(context);
+      collectErrors(context, pageErrors);
+      const device = createDevice(await context.newPage());
+      await device.openApp();
+      return device;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
   },
+
+  secondDevice: async ({ openDevice }, provide) => provide(await openDevice()),
 });
 
 export { expect };

@@ -7,7 +7,7 @@ import sirv from 'sirv';
 
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '@dev/scripts/environment';
 
-import { APP_PORT, HOST, RUN_DIRECTORY } from './settings';
+import { APP_PORT, HOST, RUN_DIRECTORY, SECOND_APP_PORT } from './settings';
 
 const exportDirectory = path.join(RUN_DIRECTORY, 'app');
 const canSkipExport =
@@ -25,4 +25,6 @@ if (!canSkipExport) {
   );
 }
 
-createServer(sirv(exportDirectory, { single: true })).listen(APP_PORT, HOST);
+for (const port of [APP_PORT, SECOND_APP_PORT]) {
+  createServer(sirv(exportDirectory, { single: true })).listen(port, HOST);
+}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useReducedMotion } from '@/components/ui';
 import { useAccountState } from '@/hooks/useAccount';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import type { AccountState } from '@/store/accountStore';
 
 import {
@@ -19,6 +20,7 @@ import { fleetScreens } from './fleetScreens';
 import type { Routes } from './routes';
 import { Stack } from './Stack';
 import type { ChecklistLink } from './useChecklistLink';
+import { useLockOutToast } from './useLockOutToast';
 
 /** The first screen of each entry is its home. */
 const screensByAccess = {
@@ -60,6 +62,7 @@ function AccessNavigator({
   const navigationRef = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'default';
+  useLiveUpdates(useLockOutToast(navigationRef));
 
   useEffect(() => {
     if (!isReady || !checklistLink || access !== 'driver') return;

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { ApiClientFactory } from '@/api/apiClient';
+import type { LiveEventConnector } from '@/api/liveEvents';
 
 import type { Camera } from './camera/camera';
 import type { Clock } from './clock/clock';
@@ -15,6 +16,7 @@ import type { KeyValueStorage, TokenStorage } from './storage/storage';
 /** Everything that the app needs from the device and the network. The entry point creates it. */
 export interface AppServices {
   createApiClient: ApiClientFactory;
+  connectToLiveEvents: LiveEventConnector;
   nfcReader: NfcReader;
   camera: Camera;
   photoFiles: PhotoFiles;

@@ -39,6 +39,7 @@ export function createTestDevice() {
   let uuidCount = 0;
   const services = {
     createApiClient: api.createClient,
+    connectToLiveEvents: api.connectToLiveEvents,
     nfcReader: new SimulatedNfcReader(),
     camera: createSimulatedCamera(),
     photoFiles: new InMemoryPhotoFiles(),
