@@ -92,8 +92,8 @@ function ConfirmDialog({
     return () => subscription.remove();
   }, [onAnswer]);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop, paddingBottom }]}>
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop }]}>
+      <View role="alertdialog" aria-modal aria-label={title} style={[styles.dialog, { paddingBottom }]}>
         <ScrollView contentContainerStyle={styles.texts} style={styles.scrollView}>
           <Text role="heading" variant="title">
             {title}
@@ -119,16 +119,17 @@ const styles = StyleSheet.create({
   app: { flex: 1 },
   overlay: {
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.lg,
     backgroundColor: colors.scrim,
   },
   dialog: {
     flexShrink: 1,
     gap: 10,
-    padding: 20,
-    borderRadius: radii.answer,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.answer,
+    borderTopRightRadius: radii.answer,
     backgroundColor: colors.surface,
   },
   scrollView: { flexGrow: 0 },
-  texts: { gap: spacing.sm, paddingBottom: 10 },
+  texts: { gap: spacing.sm, paddingBottom: 10, paddingHorizontal: spacing.xs },
 });
