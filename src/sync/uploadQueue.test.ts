@@ -144,6 +144,17 @@ test('a record that always gets a 500 does not block a later shutdown', async ()
   expect(api.getCalls('uploadSession').pop()?.parameters).toMatchObject([{ id }]);
 });
 
+test('ten simultaneous retries send a session once', async () => {
+  const { api } = app.device;
+  api.isOffline = true;
+  const sessionId = await app.passCheck();
+  api.isOffline = false;
+
+  await Promise.all(Array.from({ length: 10 }, () => sendSessions(app.runtime, [sessionId])));
+
+  expect(api.getCalls('uploadSession')).toHaveLength(1);
+});
+
 test('an outage costs one request per retry, whatever the backlog', async () => {
   app.device.setOnline(false);
   await app.passCheck();
