@@ -6,7 +6,7 @@ from sqlalchemy import Connection, Enum
 from sqlmodel import AutoString, SQLModel, UTCDateTime
 
 import prelift.models  # noqa: F401 (registers the tables)
-from prelift.core.database import create_database_engine
+from prelift.core.engine import create_database_engine
 from prelift.core.settings import DatabaseSettings
 
 

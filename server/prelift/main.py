@@ -11,9 +11,12 @@ from prelift.auth.router import router as auth_router
 from prelift.check_sessions.router import router as check_sessions_router
 from prelift.checklists.router import router as checklists_router
 from prelift.core.body_limit import BodyLimitMiddleware
-from prelift.core.database import create_database_engine, create_session_factory
+from prelift.core.cache_control import NoStoreMiddleware
+from prelift.core.database import create_session_factory
+from prelift.core.engine import STATEMENT_TIMEOUT_SECONDS, create_database_engine
 from prelift.core.error_handlers import add_error_handlers
 from prelift.core.errors import ErrorResponse
+from prelift.core.log_redaction import install_log_redaction
 from prelift.core.settings import Settings
 from prelift.dashboard.router import router as dashboard_router
 from prelift.defect_mail.router import router as defect_mail_router
@@ -57,7 +60,7 @@ ROUTERS = (
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     settings.photo_directory.mkdir(parents=True, exist_ok=True)
-    engine = create_database_engine(settings.database_url)
+    engine = create_database_engine(settings.database_url, STATEMENT_TIMEOUT_SECONDS)
     app.state.session_factory = create_session_factory(engine)
     app.state.live_hub = LiveHub()
     listener = asyncio.create_task(run_listener(settings.database_url, app.state.live_hub))
@@ -88,12 +91,14 @@ def create_api() -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Create the server. `settings` defaults to the environment."""
     settings = settings or Settings()
+    install_log_redaction()
     app = create_api()
     app.state.settings = settings
     if settings.cors_origins:

@@ -1,27 +1,20 @@
 from functools import partial
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from alembic import command
-from alembic.config import Config
+from anyio import to_thread
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url
 
 from prelift.core.settings import DatabaseSettings, Settings
 from prelift.main import create_app
-from tests.support.database import execute_sql
+from tests.support.database import execute_sql, migrate_database
 from tests.support.mail import SmtpServer
 from tests.support.organisation import OrganisationFixture
 
 
 @pytest.fixture(scope="session")
-def alembic_config():
-    return Config(Path(__file__).parent.parent / "alembic.ini")
-
-
-@pytest.fixture(scope="session")
-def database_url(alembic_config):
+def database_url():
     """A migrated database of this run's own, on the server that DATABASE_URL names."""
     server_url = make_url(DatabaseSettings().database_url)
     database_name = f"prelift_test_{uuid4().hex}"
@@ -32,10 +25,8 @@ def database_url(alembic_config):
     execute_sql(maintenance_url, f"CREATE DATABASE {database_name}")
     try:
         execute_sql(maintenance_url, f"ALTER DATABASE {database_name} SET synchronous_commit = off")
-        with pytest.MonkeyPatch.context() as patch:
-            patch.setenv("DATABASE_URL", test_url)
-            command.upgrade(alembic_config, "head")
-            yield test_url
+        migrate_database(test_url)
+        yield test_url
     finally:
         execute_sql(maintenance_url, f"DROP DATABASE {database_name} WITH (FORCE)")
 
@@ -63,6 +54,23 @@ def run_sql(database_url):
 
 
 @pytest.fixture
+def interleave_action(monkeypatch):
+    """Force one order of a race: `action` completes before the next call of a server function."""
+
+    def patch_function(module, function_name, action):
+        original = getattr(module, function_name)
+
+        async def call_after_action(*arguments):
+            setattr(module, function_name, original)
+            await to_thread.run_sync(action)
+            return await original(*arguments)
+
+        monkeypatch.setattr(module, function_name, call_after_action)
+
+    return patch_function
+
+
+@pytest.fixture
 def org(client):
     return OrganisationFixture(client)
 
@@ -74,10 +82,8 @@ def other_org(client):
 
 @pytest.fixture
 def smtp_server(run_sql):
-    server = SmtpServer()
-    server.start()
-    yield server
-    server.stop()
+    with SmtpServer() as server:
+        yield server
     run_sql("DELETE FROM defect_mail_outbox")
 
 

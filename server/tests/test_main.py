@@ -20,10 +20,15 @@ def test_health_needs_no_database(client_without_database):
     assert client_without_database.get("/health").json() == {"status": "ok"}
 
 
-def test_unexpected_failure_has_the_error_shape(client_without_database):
+def test_unreachable_database_gets_503(client_without_database):
     body = {"email": generate_email(), "password": PASSWORD}
     response = client_without_database.post("/auth/sign-in", json=body)
-    assert parse_error(response) == (500, "internal_error")
+    assert parse_error(response) == (503, "service_unavailable")
+
+
+def test_unexpected_failure_has_the_error_shape(client_without_database):
+    client_without_database.app.add_api_route("/failure", lambda: 1 / 0)
+    assert parse_error(client_without_database.get("/failure")) == (500, "internal_error")
 
 
 def test_cors_allows_a_configured_origin(client):

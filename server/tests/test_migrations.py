@@ -2,7 +2,7 @@ import asyncio
 
 from sqlmodel import SQLModel
 
-from prelift.core.database import create_database_engine
+from prelift.core.engine import create_database_engine
 
 # PostgreSQL's own description. Alembic's comparison ignores index predicates and primary keys.
 DESCRIBE_SCHEMA = """

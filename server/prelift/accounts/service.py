@@ -5,6 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.accounts.schemas import Account, AccountUpdate, Membership
 from prelift.auth.service import confirm_password, lock_credential
+from prelift.auth.tokens import UnauthenticatedError
 from prelift.core.enums import Language
 from prelift.live.publishing import publish_access_change, publish_to_managers
 from prelift.live.schemas import MEMBERS_CHANGED
@@ -22,7 +23,10 @@ async def get_account(database: AsyncSession, user_id: UUID) -> Account:
         .outerjoin(OrganisationRow)
         .where(UserRow.id == user_id)
     )
-    user, email, member, organisation = (await database.exec(statement)).one()
+    row = (await database.exec(statement)).first()
+    if row is None:
+        raise UnauthenticatedError("The account is deleted")
+    user, email, member, organisation = row
     return Account(
         id=user.id,
         email=email,

@@ -17,11 +17,7 @@ from prelift.core.settings import Settings
 from prelift.core.time import get_current_time
 from prelift.defect_mail.outbox import queue_defect_mail
 from prelift.live.publishing import publish_to_managers, publish_to_members
-from prelift.live.schemas import (
-    DEFECTS_CHANGED,
-    TRUCKS_CHANGED,
-    LockoutEvent,
-)
+from prelift.live.schemas import DEFECTS_CHANGED, TRUCKS_CHANGED, LockoutEvent
 from prelift.models import AnswerRow, CheckSessionRow, DefectRow, PhotoRow
 from prelift.questions.schemas import SnapshotQuestion
 

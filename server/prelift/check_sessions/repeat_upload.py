@@ -13,9 +13,7 @@ from prelift.check_sessions.validation import evaluate_upload
 from prelift.core.enums import SessionState
 from prelift.core.errors import ConflictError, ErrorCode
 from prelift.live.publishing import publish_to_managers
-from prelift.live.schemas import (
-    DEFECTS_CHANGED,
-)
+from prelift.live.schemas import DEFECTS_CHANGED
 from prelift.models import AnswerRow, CheckSessionRow, PhotoRow
 from prelift.questions.schemas import SnapshotQuestion
 

@@ -6,9 +6,7 @@ from prelift.check_sessions.schemas import SessionReceipt, SessionUpload
 from prelift.core.database import Database
 from prelift.core.settings import AppSettings
 from prelift.live.publishing import publish_to_managers
-from prelift.live.schemas import (
-    CheckEvent,
-)
+from prelift.live.schemas import CheckEvent
 
 router = APIRouter(tags=["sessions"])
 

@@ -17,10 +17,7 @@ from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.core.schemas import SingleLine
 from prelift.live.publishing import publish_to_managers, publish_to_members
-from prelift.live.schemas import (
-    CATALOGUE_CHANGED,
-    ChecklistEvent,
-)
+from prelift.live.schemas import CATALOGUE_CHANGED, ChecklistEvent
 
 router = APIRouter(prefix="/checklists", tags=["checklists"])
 

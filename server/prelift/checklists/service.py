@@ -11,11 +11,13 @@ from prelift.core.enums import ChecklistStatus
 from prelift.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from prelift.core.time import get_current_time
 from prelift.models import ChecklistRow, SnapshotRow, TruckRow
+from prelift.organisations.limits import require_capacity
 from prelift.organisations.scope import get_scoped_row, lock_organisation
 
 
 async def create_checklist(database: AsyncSession, org_id: UUID, request: ChecklistCreate) -> UUID:
     await lock_organisation(database, org_id)
+    await require_capacity(database, ChecklistRow, org_id)
     await _require_selectable_questions(database, org_id, request.question_ids)
     checklist = ChecklistRow(**request.model_dump(), org_id=org_id)
     database.add(checklist)
@@ -38,6 +40,7 @@ async def duplicate_checklist(
 ) -> UUID:
     await lock_organisation(database, org_id)
     original = await get_scoped_row(database, ChecklistRow, org_id, checklist_id)
+    await require_capacity(database, ChecklistRow, org_id)
     duplicate = ChecklistRow(
         org_id=org_id,
         name=name or original.name,

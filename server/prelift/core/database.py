@@ -6,22 +6,9 @@ from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy import insert
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
-
-POOL_SIZE = 10
-
-
-def create_database_engine(database_url: str) -> AsyncEngine:
-    # asyncpg parses the address itself, so libpq options such as sslmode work.
-    return create_async_engine(
-        "postgresql+asyncpg://",
-        connect_args={"dsn": database_url},
-        pool_size=POOL_SIZE,
-        max_overflow=0,
-        hide_parameters=True,
-    )
 
 
 def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:

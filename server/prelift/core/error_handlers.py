@@ -1,11 +1,15 @@
 """Renders every failure as an ErrorResponse."""
 
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from prelift.core.engine import OUTAGE_ERRORS
 from prelift.core.errors import ApiError, ErrorCode, ErrorResponse, InvalidInputError
+from prelift.core.log_redaction import describe_exception
 from prelift.core.schemas import clean_text
 
 MAX_REPORTED_ISSUES = 20
@@ -15,6 +19,8 @@ _CODES_BY_STATUS = {
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
+
+logger = logging.getLogger(__name__)
 
 
 def _render_error(error: ApiError) -> JSONResponse:
@@ -51,6 +57,14 @@ def add_error_handlers(app: FastAPI) -> None:
         response = _render_error(ApiError(error.status_code, code, error.detail))
         response.headers.update(error.headers or {})
         return response
+
+    async def handle_outage(_: Request, error: Exception) -> JSONResponse:
+        detail = "The database is unavailable"
+        logger.warning("%s: %s", detail, describe_exception(error.__cause__ or error))
+        return _render_error(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, detail))
+
+    for error_class in OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:

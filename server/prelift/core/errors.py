@@ -12,7 +12,9 @@ class ErrorCode(StrEnum):
     METHOD_NOT_ALLOWED = auto()
     PAYLOAD_TOO_LARGE = auto()
     RATE_LIMITED = auto()
+    LIMIT_REACHED = auto()
     INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
 
     UNAUTHENTICATED = auto()
     INVALID_CREDENTIALS = auto()

@@ -9,10 +9,7 @@ from prelift.core.errors import ConflictError, ErrorCode, InvalidInputError
 from prelift.core.time import get_current_time
 from prelift.defects.schemas import DefectResolve, DefectResolveResult
 from prelift.live.publishing import publish_to_managers, publish_to_members
-from prelift.live.schemas import (
-    DEFECTS_CHANGED,
-    TRUCKS_CHANGED,
-)
+from prelift.live.schemas import DEFECTS_CHANGED, TRUCKS_CHANGED
 from prelift.models import DefectRow, TruckRow
 from prelift.organisations.scope import get_scoped_row, lock_organisation
 from prelift.trucks.lockout import is_module_locked_out

@@ -11,6 +11,7 @@ from prelift.auth.dependencies import require_member
 from prelift.auth.identity import MemberContext
 from prelift.auth.tokens import UnauthenticatedError, authenticate_token
 from prelift.core.database import SessionFactory
+from prelift.core.engine import OUTAGE_ERRORS
 from prelift.core.errors import ApiError
 from prelift.live.hub import LiveHub, Subscription
 from prelift.live.schemas import HEARTBEAT, READY, RESYNC, LiveAuthentication
@@ -19,6 +20,7 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25
 SEND_TIMEOUT_SECONDS = 30
 
+CLOSE_TRY_AGAIN_LATER = 1013
 CLOSE_UNAUTHENTICATED = 4401
 CLOSE_FORBIDDEN = 4403
 CLOSE_TIMEOUT = 4408
@@ -48,6 +50,8 @@ class LiveConnection:
             await self._close_socket(CLOSE_FORBIDDEN)
         except* TimeoutError:
             await self._close_socket(CLOSE_TIMEOUT)
+        except* OUTAGE_ERRORS:
+            await self._close_socket(CLOSE_TRY_AGAIN_LATER)
 
     async def _stream_events(self, token: str) -> None:
         """Subscribe with the token's current rights, and again after every invalidation."""

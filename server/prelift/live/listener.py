@@ -7,6 +7,7 @@ import asyncpg
 from anyio import move_on_after
 from pydantic import TypeAdapter
 
+from prelift.core.log_redaction import describe_exception
 from prelift.live.hub import LiveHub
 from prelift.live.publishing import CHANNEL, AccessChange, Broadcast
 
@@ -24,7 +25,7 @@ async def run_listener(database_url: str, hub: LiveHub) -> None:
         try:
             await _receive_notifications(database_url, hub)
         except Exception as error:
-            logger.warning("The LISTEN connection failed: %r", error)
+            logger.warning("The LISTEN connection failed: %s", describe_exception(error))
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

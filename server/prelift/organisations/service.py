@@ -8,12 +8,10 @@ from prelift.core.database import translate_violations
 from prelift.core.enums import Role
 from prelift.core.errors import ApiError, ConflictError, ErrorCode
 from prelift.live.publishing import publish_to_managers, publish_to_members
-from prelift.live.schemas import (
-    MEMBERS_CHANGED,
-    RESYNC,
-)
+from prelift.live.schemas import MEMBERS_CHANGED, RESYNC
 from prelift.members.queries import IS_ACTIVE_MANAGER, has_member
 from prelift.models import MemberRow, OrganisationRow
+from prelift.organisations.limits import require_capacity
 from prelift.organisations.schemas import Organisation, OrganisationCreate, OrganisationUpdate
 from prelift.organisations.scope import lock_organisation
 from prelift.rate_limits.service import JOIN_LIMIT, record_attempt
@@ -61,6 +59,7 @@ async def join_organisation(database: AsyncSession, user_id: UUID, invite_code: 
     org_id = (await database.exec(statement)).first()
     if org_id is None or not await has_member(database, org_id, IS_ACTIVE_MANAGER):
         raise ApiError(404, ErrorCode.INVITE_CODE_INVALID, "inviteCode is unknown", ["inviteCode"])
+    await require_capacity(database, MemberRow, org_id)
     await _add_member(database, user_id, org_id, Role.DRIVER)
     await publish_to_managers(database, org_id, MEMBERS_CHANGED)
 

@@ -7,7 +7,11 @@ from prelift.core.errors import ApiError, ErrorCode
 
 MAX_PHOTO_BYTES = 5 * 1024 * 1024
 MAX_SIDE_PIXELS = 4096
+# A progressive JPEG has about ten scans, and each costs a pass over all pixels.
+MAX_SCAN_COUNT = 500
 THUMBNAIL_SIZE = (320, 320)
+
+_START_OF_SCAN = b"\xff\xda"
 
 # Bounds the memory that decoded images take during a burst of uploads.
 _limiter = CapacityLimiter(2)
@@ -33,6 +37,8 @@ async def create_thumbnail(content: bytes) -> bytes:
 
 
 def _resize_jpeg(content: bytes) -> bytes:
+    if content.count(_START_OF_SCAN) > MAX_SCAN_COUNT:
+        raise ValueError("The scan count exceeds MAX_SCAN_COUNT")
     with Image.open(BytesIO(content), formats=["JPEG"]) as image:
         if max(image.size) > MAX_SIDE_PIXELS:
             raise ValueError(f"Image size {image.size} exceeds MAX_SIDE_PIXELS")

@@ -8,9 +8,7 @@ from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.core.settings import AppSettings
 from prelift.live.publishing import publish_to_managers
-from prelift.live.schemas import (
-    CheckEvent,
-)
+from prelift.live.schemas import CheckEvent
 from prelift.photos import service
 from prelift.photos.schemas import PhotoReceipt, PhotoSize, PhotoUpload
 from prelift.photos.storage import get_photo_path

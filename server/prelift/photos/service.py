@@ -9,9 +9,7 @@ from prelift.core.errors import ApiError, ErrorCode, NotFoundError
 from prelift.core.settings import Settings
 from prelift.defect_mail.outbox import queue_defect_mail
 from prelift.live.publishing import publish_to_managers
-from prelift.live.schemas import (
-    DEFECTS_CHANGED,
-)
+from prelift.live.schemas import DEFECTS_CHANGED
 from prelift.models import CheckSessionRow, PhotoRow
 from prelift.photos import storage
 from prelift.photos.images import create_thumbnail

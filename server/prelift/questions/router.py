@@ -4,9 +4,7 @@ from prelift.auth.dependencies import CurrentManager
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.live.publishing import publish_to_managers
-from prelift.live.schemas import (
-    CATALOGUE_CHANGED,
-)
+from prelift.live.schemas import CATALOGUE_CHANGED
 from prelift.questions import service
 from prelift.questions.schemas import Question, QuestionCreate, QuestionList, QuestionUpdate
 
@@ -23,7 +21,7 @@ async def list_questions(manager: CurrentManager, database: Database) -> Questio
 async def create_question(
     body: QuestionCreate, manager: CurrentManager, database: Database
 ) -> Question:
-    question = service.create_question(database, manager.org_id, body)
+    question = await service.create_question(database, manager.org_id, body)
     await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return question

@@ -9,6 +9,7 @@ from prelift.core.enums import ChecklistStatus
 from prelift.core.errors import ConflictError, ErrorCode
 from prelift.core.time import get_current_time
 from prelift.models import ChecklistRow, QuestionRow, SnapshotRow
+from prelift.organisations.limits import require_capacity
 from prelift.organisations.scope import get_scoped_row, lock_organisation
 from prelift.questions.schemas import ChecklistReference, Question, QuestionCreate, QuestionUpdate
 
@@ -29,7 +30,11 @@ async def get_question(database: AsyncSession, org_id: UUID, question_id: UUID) 
     return Question(**row.model_dump(), used_by=usage[row.id])
 
 
-def create_question(database: AsyncSession, org_id: UUID, request: QuestionCreate) -> Question:
+async def create_question(
+    database: AsyncSession, org_id: UUID, request: QuestionCreate
+) -> Question:
+    await lock_organisation(database, org_id)
+    await require_capacity(database, QuestionRow, org_id)
     row = QuestionRow(**request.model_dump(), org_id=org_id)
     database.add(row)
     return Question(**row.model_dump(), used_by=[])

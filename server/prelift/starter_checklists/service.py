@@ -12,6 +12,7 @@ from prelift.checklists.service import create_checklist
 from prelift.core.enums import Intensity
 from prelift.core.errors import ConflictError, ErrorCode
 from prelift.models import QuestionRow
+from prelift.organisations.limits import require_capacity
 from prelift.organisations.scope import lock_organisation
 from prelift.starter_checklists.catalogue import STARTER_CHECKLISTS, STARTER_QUESTIONS
 from prelift.starter_checklists.schemas import (
@@ -66,6 +67,7 @@ async def _import_questions(
     questions = {row.starter_key: row for row in rows}
     for key in keys:
         if key not in questions:
+            await require_capacity(database, QuestionRow, org_id)
             values = STARTER_QUESTIONS[key].model_dump()
             questions[key] = QuestionRow(**values, org_id=org_id, starter_key=key)
             database.add(questions[key])

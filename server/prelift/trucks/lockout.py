@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from prelift.models import IS_OPEN_DEFECT, DefectRow, TruckRow
 
@@ -30,5 +31,15 @@ async def load_lockouts(database: AsyncSession, org_id: UUID) -> defaultdict[str
     return lockouts
 
 
+def select_locked_modules(org_id: UUID) -> SelectOfScalar[str]:
+    """Select the locked-out module IDs, also as a subquery of a statement on trucks."""
+    return (
+        select(TruckRow.nfc_module_id)
+        .join(DefectRow)
+        .where(DefectRow.org_id == org_id, IS_LOCKOUT)
+        .correlate(None)
+    )
+
+
 async def is_module_locked_out(database: AsyncSession, org_id: UUID, nfc_module_id: str) -> bool:
-    return nfc_module_id in await load_lockouts(database, org_id)
+    return nfc_module_id in (await database.exec(select_locked_modules(org_id))).all()

@@ -9,7 +9,7 @@ from prelift.checklists.snapshots import IS_CURRENT_SNAPSHOT
 from prelift.core.errors import NotFoundError
 from prelift.core.sorting import get_natural_sort_key
 from prelift.models import ChecklistRow, SnapshotRow, TruckRow
-from prelift.trucks.lockout import load_lockouts
+from prelift.trucks.lockout import select_locked_modules
 from prelift.trucks.schemas import AssignedChecklist, Truck
 
 
@@ -40,17 +40,18 @@ async def load_trucks(
     database: AsyncSession, org_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[Truck]:
     # Every phone refreshes the whole fleet, so this selects columns instead of ORM instances.
-    statement = Select[UUID, str, str, str, UUID | None, bool](
+    statement = Select[UUID, str, str, str, UUID | None, bool, bool](
         col(TruckRow.id),
         col(TruckRow.fleet_number),
         col(TruckRow.model),
         col(TruckRow.nfc_module_id),
         col(TruckRow.checklist_id),
         col(TruckRow.deleted),
+        # In this statement, because a module change before a second one would hide a lock-out.
+        col(TruckRow.nfc_module_id).in_(select_locked_modules(org_id)),
     )
     rows = await database.exec(statement.where(TruckRow.org_id == org_id, *conditions))
     checklists = await _load_versioned_checklists(database, org_id)
-    lockouts = await load_lockouts(database, org_id)
     trucks = [
         Truck(
             id=truck_id,
@@ -60,10 +61,10 @@ async def load_trucks(
             nfc_module_id=nfc_module_id,
             checklist_id=checklist_id,
             checklist=checklists[checklist_id] if checklist_id else None,
-            locked_out=nfc_module_id in lockouts,
+            locked_out=locked_out,
             deleted=deleted,
         )
-        for truck_id, fleet_number, model, nfc_module_id, checklist_id, deleted in rows
+        for truck_id, fleet_number, model, nfc_module_id, checklist_id, deleted, locked_out in rows
     ]
     return sorted(trucks, key=lambda truck: get_natural_sort_key(truck.fleet_number))
 

@@ -6,9 +6,7 @@ from prelift.auth.dependencies import CurrentManager, CurrentMember
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.live.publishing import publish_to_members
-from prelift.live.schemas import (
-    TRUCKS_CHANGED,
-)
+from prelift.live.schemas import TRUCKS_CHANGED
 from prelift.trucks import overview, queries, service
 from prelift.trucks.schemas import (
     ChecklistAssignment,

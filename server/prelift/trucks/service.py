@@ -7,6 +7,7 @@ from prelift.checklists.queries import require_published_checklist
 from prelift.core.database import translate_violations
 from prelift.core.errors import ConflictError, ErrorCode, NotFoundError
 from prelift.models import TruckRow
+from prelift.organisations.limits import require_capacity
 from prelift.organisations.scope import get_scoped_row, lock_organisation
 from prelift.trucks.lockout import is_module_locked_out
 from prelift.trucks.queries import get_truck, list_trucks, load_trucks
@@ -15,6 +16,7 @@ from prelift.trucks.schemas import ChecklistAssignment, Truck, TruckCreate, Truc
 
 async def create_truck(database: AsyncSession, org_id: UUID, request: TruckCreate) -> Truck:
     await lock_organisation(database, org_id)
+    await require_capacity(database, TruckRow, org_id)
     await _require_registrable_module(database, org_id, request.nfc_module_id)
     if request.checklist_id:
         await require_published_checklist(database, org_id, request.checklist_id, "checklistId")

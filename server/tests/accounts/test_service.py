@@ -1,3 +1,4 @@
+from prelift.accounts import service
 from tests.support.api import PASSWORD, create_user, parse_error
 from tests.support.organisation import ORGANISATION
 
@@ -59,3 +60,11 @@ def test_deletion_with_a_wrong_password_gets_422(org):
     response = org.driver.request("POST", "/me/delete", {"password": "wrong"})
     assert parse_error(response) == (422, "password_incorrect", "password")
     assert org.driver.get("/me")["membership"]["active"]
+
+
+def test_account_that_is_deleted_during_a_request_gets_401(client, interleave_action):
+    user = create_user(client)
+    interleave_action(
+        service, "get_account", lambda: user.post("/me/delete", {"password": PASSWORD})
+    )
+    assert parse_error(user.request("GET", "/me")) == (401, "unauthenticated")

@@ -5,13 +5,12 @@ from contextlib import ExitStack
 
 import pytest
 from websockets import ConnectionClosed
-from websockets.sync.client import connect
 
 from prelift.live import connection
 from tests.support.api import NEW_PASSWORD, PASSWORD, create_user, sign_in
 from tests.support.images import upload_photo
 from tests.support.organisation import OrganisationFixture
-from tests.support.servers import TIMEOUT_SECONDS, run_server_processes
+from tests.support.servers import open_live_socket, receive_event, run_server_processes
 
 RESYNC = {"type": "resync"}
 TRUCKS_CHANGED = {"type": "trucks_changed"}
@@ -27,23 +26,14 @@ def process_clients(settings):
 @pytest.fixture
 def org(client, process_clients):
     fixture = OrganisationFixture(client)
-    fixture.manager.client = fixture.driver.client = process_clients[0]
-    # Creates the truck before any socket is open.
-    assert fixture.truck
+    fixture.switch_client(process_clients[0])
     return fixture
 
 
 @pytest.fixture
 def open_socket(process_clients):
-    url = str(process_clients[1].base_url.copy_with(scheme="ws", path="/live"))
     with ExitStack() as stack:
-
-        def open_with_message(first_message):
-            socket = stack.enter_context(connect(url, proxy=None))
-            socket.send(first_message)
-            return socket
-
-        yield open_with_message
+        yield lambda message: stack.enter_context(open_live_socket(process_clients[1], message))
 
 
 @pytest.fixture
@@ -54,10 +44,6 @@ def subscribe_user(open_socket):
         return socket
 
     return open_as_user
-
-
-def receive_event(socket):
-    return json.loads(socket.recv(TIMEOUT_SECONDS))
 
 
 def receive_pending_events(org, socket):

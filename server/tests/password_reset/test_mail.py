@@ -1,9 +1,7 @@
-import re
-
 import pytest
 
 from tests.support.api import create_user, generate_email, parse_error, request_reset
-from tests.support.mail import get_body
+from tests.support.mail import find_reset_code, get_body
 
 
 @pytest.fixture
@@ -27,7 +25,7 @@ def test_request_without_smtp_gets_409(client):
 def test_mailed_code_resets_the_password(mail_client, smtp_server, user):
     request_code(mail_client, user.email.upper())
     [message] = smtp_server.messages
-    code = re.search(r"\b[A-Z\d]{8}\b", get_body(message))[0]
+    code = find_reset_code(message)
     assert message["To"] == user.email
     assert code in get_body(message, "html")
     assert request_reset(mail_client, user.email, code).is_success

@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from prelift.photos.images import MAX_PHOTO_BYTES, MAX_SIDE_PIXELS
+from prelift.photos.images import MAX_PHOTO_BYTES, MAX_SCAN_COUNT, MAX_SIDE_PIXELS
 from tests.support.api import parse_error
 from tests.support.images import create_image
 
@@ -41,3 +41,14 @@ def test_invalid_image_gets_422(photo, content):
 def test_oversized_file_gets_413(photo):
     content = create_image().ljust(MAX_PHOTO_BYTES + 1)
     assert parse_error(photo.upload(content)) == (413, "payload_too_large", "file")
+
+
+def test_progressive_jpeg_is_accepted(photo):
+    assert photo.upload(create_image(progressive=True)).status_code == 200
+
+
+def test_jpeg_with_too_many_scans_gets_422(photo):
+    content = create_image(progressive=True)
+    last_scan, end_marker = content[content.rindex(b"\xff\xda") : -2], content[-2:]
+    response = photo.upload(content[:-2] + last_scan * MAX_SCAN_COUNT + end_marker)
+    assert parse_error(response) == (422, "photo_invalid", "file")

@@ -10,7 +10,8 @@ from prelift.models import CredentialRow, UserRow
 PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"
 # Minimal cost parameters keep each test's sign-ins quick.
-PASSWORD_HASH = argon2.using(rounds=1, memory_cost=8, parallelism=1).hash(PASSWORD)
+MINIMAL_COST_HASHER = argon2.using(rounds=1, memory_cost=8, parallelism=1)
+PASSWORD_HASH = MINIMAL_COST_HASHER.hash(PASSWORD)
 
 
 class ApiUser:

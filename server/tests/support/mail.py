@@ -1,3 +1,4 @@
+import re
 from email import message_from_bytes, policy
 from threading import Event
 
@@ -28,6 +29,13 @@ class SmtpServer:
         self.may_reply.set()
         self._controller = None
 
+    def __enter__(self):
+        self.start()
+        return self
+
+    def __exit__(self, *_):
+        self.stop()
+
     def start(self, **options):
         self._controller = Controller(self, self.host, self.port, ready_timeout=30, **options)
         self._controller.start()
@@ -48,6 +56,10 @@ class SmtpServer:
 
 def get_body(message, subtype="plain"):
     return message.get_body([subtype]).get_content()
+
+
+def find_reset_code(message):
+    return re.search(r"\b[A-Z\d]{8}\b", get_body(message))[0]
 
 
 def list_attachments(message):

@@ -52,7 +52,8 @@ class OrganisationFixture:
             for category, rules in QUESTION_RULES.items():
                 texts = {"en": f"Check the {category}?"}
                 request = QuestionCreate(category=category, texts=texts, **rules)
-                ids[category] = str(create_question(database, UUID(self.record["id"]), request).id)
+                question = await create_question(database, UUID(self.record["id"]), request)
+                ids[category] = str(question.id)
             return ids
 
         return run_in_transaction(self.client, insert_questions)
@@ -76,6 +77,11 @@ class OrganisationFixture:
     @property
     def truck_path(self):
         return f"/trucks/{self.truck['id']}"
+
+    def switch_client(self, client):
+        """Send requests through `client`. The truck is created now, before any socket opens."""
+        assert self.truck
+        self.manager.client = self.driver.client = client
 
     def format_midnight(self, **offset):
         """Return the start of the organisation's current day, moved by timedelta(**offset)."""

@@ -1,5 +1,10 @@
+from functools import partial
+
 import pytest
 
+from prelift.check_sessions import first_upload
+from prelift.defects import service as defect_service
+from prelift.trucks import queries as truck_queries
 from tests.support.api import parse_error, run_concurrently
 from tests.support.organisation import build_truck
 
@@ -48,9 +53,37 @@ def test_resolving_another_defect_does_not_release(org, category):
     assert org.is_locked_out()
 
 
-def test_shutdown_during_a_resolution_keeps_the_lockout(org):
+def test_shutdown_that_races_a_resolution_keeps_the_lockout(org):
     defect_id = org.report_defect("brakes")
-    run_concurrently(lambda: org.resolve_defect(defect_id), lambda: org.report_defect("brakes"))
+    for _ in range(20):
+        _, defect_id = run_concurrently(
+            partial(org.resolve_defect, defect_id), partial(org.report_defect, "brakes")
+        )
+        assert org.is_locked_out()
+
+
+def test_shutdown_that_commits_within_a_resolution_keeps_the_lockout(org, interleave_action):
+    defect_id = org.report_defect("brakes")
+    interleave_action(defect_service, "publish_to_members", lambda: org.report_defect("brakes"))
+    assert org.resolve_defect(defect_id)["truckLockedOut"] is True
+    assert org.is_locked_out()
+
+
+def test_resolution_that_commits_within_a_shutdown_keeps_the_lockout(org, interleave_action):
+    defect_id = org.report_defect("brakes")
+    interleave_action(first_upload, "publish_to_members", lambda: org.resolve_defect(defect_id))
+    org.report_defect("brakes")
+    assert org.manager.get(f"/defects/{defect_id}")["status"] == "resolved"
+    assert org.is_locked_out()
+
+
+def test_module_change_that_commits_within_a_read_hides_no_lockout(org, run_sql, interleave_action):
+    org.report_defect("brakes")
+    # Stands for a change that was validated just before the shutdown arrived.
+    statement = "UPDATE trucks SET nfc_module_id = 'NEW' WHERE id = $1"
+    interleave_action(
+        truck_queries, "_load_versioned_checklists", lambda: run_sql(statement, org.truck["id"])
+    )
     assert org.is_locked_out()
 
 
