@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/shared/Screen';
 import { showToast } from '@/components/shared/toast';
 import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
 import { Banner, Button, Text } from '@/components/ui';
 import { type SubmissionOptions, useFormSubmission } from '@/hooks/useFormSubmission';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 export interface FormScreenProps<Values extends FieldValues> extends SubmissionOptions<Values> {
   form: UseFormReturn<Values>;
@@ -70,8 +71,14 @@ export function FormScreen<Values extends FieldValues>({
         </>
       }
     >
-      {!!introduction && <Text color={colors.textSecondary}>{introduction}</Text>}
-      {children(submitForm)}
+      <View style={styles.fields}>
+        {!!introduction && <Text color={colors.textSecondary}>{introduction}</Text>}
+        {children(submitForm)}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

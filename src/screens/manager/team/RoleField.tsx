@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member, Role } from '@/api/schema';
 import { useConfirm } from '@/components/shared/ConfirmDialog';
 import { showToast } from '@/components/shared/toast';
-import { Field, SegmentedControl } from '@/components/ui';
+import { SelectField } from '@/components/ui';
 import { useUpdateMember } from '@/hooks/useMembers';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
@@ -20,7 +20,6 @@ export function RoleField({ member, isOwnAccount }: RoleFieldProps): ReactElemen
   const confirmAction = useConfirm();
   const { mutate, error, isPending, variables } = useUpdateMember(member.id);
   const selectedRole = (isPending && variables.role) || member.role;
-  const label = t('team.role.label');
 
   async function changeRole(role: Role): Promise<void> {
     if (role === member.role || isPending) return;
@@ -35,17 +34,17 @@ export function RoleField({ member, isOwnAccount }: RoleFieldProps): ReactElemen
   }
 
   return (
-    <Field
-      label={label}
+    <SelectField
+      label={t('team.role.label')}
       hint={t(`team.role.${selectedRole}.hint`)}
       error={error ? getErrorMessage(error, t) : undefined}
-    >
-      <SegmentedControl
-        accessibilityLabel={label}
-        options={ROLES.map((value) => ({ value, label: t(`settings.roles.${value}`) }))}
-        value={selectedRole}
-        onChange={(role) => void changeRole(role)}
-      />
-    </Field>
+      options={ROLES.map((value) => ({
+        value,
+        label: t(`settings.roles.${value}`),
+        description: t(`team.role.${value}.hint`),
+      }))}
+      value={selectedRole}
+      onChange={(role) => void changeRole(role)}
+    />
   );
 }

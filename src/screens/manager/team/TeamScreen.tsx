@@ -73,6 +73,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
               message={t('team.emptyMessage')}
             />
           ) : null,
+        ListFooterComponentStyle: styles.footer,
         renderItem: ({ item }) => (
           <MemberCard
             member={item}
@@ -87,4 +88,5 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, marginBottom: spacing.md },
+  footer: { paddingTop: spacing.lg },
 });

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+
+import { getData, signIn } from '@dev/seeding/apiUser';
+
+import { AccountPage } from './pages/accountPage';
+import { DriverPage } from './pages/driverPage';
+import { test as baseTest, expect } from './support/fixtures';
+import { API_URL } from './support/settings';
+
+const UPLOAD_URL = `${API_URL}/sessions`;
+const NEW_PASSWORD = 'another password';
+
+const test = baseTest.extend<{ app: AccountPage; appWithUnsentResult: AccountPage }>({
+  app: ({ device }, provide) => provide(new AccountPage(device)),
+  appWithUnsentResult: async ({ app, device, organisation }, provide) => {
+    const { checklist, truck } = await organisation.createTruckWithChecklist([{}]);
+    const driverApp = new DriverPage(device);
+    await app.page.route(UPLOAD_URL, (route) => route.abort());
+    await driverApp.signIn(organisation.driver);
+    await driverApp.downloadChecklist(checklist);
+    await driverApp.completeCheck(truck, ['yes']);
+    await driverApp.unlockTruck(truck);
+    await expect(app.getText('Truck unlocked')).toBeVisible();
+    await device.restartApp();
+    await provide(app);
+  },
+});
+
+function buildNewUser() {
+  return {
+    displayName: 'Robin Reed',
+    email: ` Robin-${randomUUID()}@Example.com `,
+    password: 'test-password',
+  };
+}
+
+test.describe('on a German phone in Vienna', () => {
+  test.use({ locale: 'de-AT', timezoneId: 'Europe/Vienna' });
+
+  test('a new manager’s organisation takes the phone’s language and time zone', async ({
+    device,
+  }) => {
+    const app = new AccountPage(device, 'de');
+    const user = buildNewUser();
+
+    await app.signUp(user);
+    await app.createOrganisation('  Lager   Nord ');
+
+    await expect(app.getHeading('Lager Nord')).toBeVisible();
+    const { api } = await signIn(API_URL, user);
+    expect(await getData(api.GET('/me'))).toMatchObject({
+      membership: { role: 'manager' },
+      organisation: { languages: ['de'], timeZone: 'Europe/Vienna' },
+    });
+  });
+});
+
+test('sign-up refuses a registered email', async ({ app, organisation }) => {
+  await app.signUp(organisation.driver);
+
+  await expect(app.getText('There is already an account with this email.')).toBeVisible();
+});
+
+test('a driver joins with a code in lower case with spaces and a dash, and has the trucks offline', async ({
+  app,
+  device,
+  organisation,
+}) => {
+  const { truck } = await organisation.createTruckWithChecklist([{}]);
+  const code = organisation.details.inviteCode.toLowerCase();
+  await app.signUp(buildNewUser());
+  const truckResponse = app.page.waitForResponse(`${API_URL}/trucks`);
+
+  await app.joinOrganisation(` ${code.slice(0, 3)} – ${code.slice(3)} `);
+
+  await truckResponse;
+  await device.setOnline(false);
+  await new DriverPage(device).startCheck(truck);
+  await expect(app.getHeading(/checklist not downloaded/)).toBeVisible();
+});
+
+test('without mail, a forgotten password points to the manager', async ({ app }) => {
+  await app.pressButton('Forgot password?');
+
+  await expect(app.getHeading('Ask your fleet manager')).toBeVisible();
+});
+
+test('a changed name shows on home', async ({ app, organisation }) => {
+  await app.signIn(organisation.driver);
+
+  await app.openSetting('Change name');
+  await app.getField('Your name').fill('Dana Kowalska');
+  await app.pressButton('Save');
+  await expect(app.getHeading('Settings')).toBeVisible();
+  await app.goBack();
+
+  await expect(app.getHeading('Dana Kowalska')).toBeVisible();
+});
+
+test('a wrong current password keeps the user signed in', async ({ app, organisation }) => {
+  await app.signIn(organisation.driver);
+
+  await app.changePassword('wrong password', NEW_PASSWORD);
+
+  await expect(app.getText('This password is not correct.')).toBeVisible();
+  await expect(app.getField('New password')).toHaveValue(NEW_PASSWORD);
+});
+
+test('after a password change, the screen stack remains and unsent results upload', async ({
+  appWithUnsentResult: app,
+  organisation: { driver },
+}) => {
+  await app.changePassword(driver.password, NEW_PASSWORD);
+  await expect(app.getText('1 result is waiting')).toBeVisible();
+
+  await app.page.unroute(UPLOAD_URL);
+  await app.device.setOnline(false);
+  await app.device.setOnline(true);
+
+  await expect(app.getText('Everything is sent')).toBeVisible();
+  const { id } = await signIn(API_URL, { email: driver.email, password: NEW_PASSWORD });
+  expect(id).toBe(driver.id);
+});
+
+test('an account is deleted only after its unsent results have arrived', async ({
+  appWithUnsentResult: app,
+  organisation: { driver, manager },
+}) => {
+  await app.deleteAccount(driver.password);
+  await expect(app.getText(app.t('errors.network'))).toBeVisible();
+
+  await app.page.unroute(UPLOAD_URL);
+  await app.submitDeletion();
+
+  await expect(app.getText('Your account is deleted.')).toBeVisible();
+  const { items } = await getData(manager.api.GET('/history'));
+  expect(items).toMatchObject([{ state: 'passed', driver: { id: driver.id } }]);
+  await app.submitSignIn(driver);
+  await expect(app.getText('The email or password is not correct.')).toBeVisible();
+});
+
+test('the last manager cannot delete their account', async ({ app, organisation: { manager } }) => {
+  await app.signIn(manager);
+
+  await app.deleteAccount(manager.password);
+
+  await expect(app.getText(app.t('errors.last_manager'))).toBeVisible();
+});
