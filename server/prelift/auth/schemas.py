@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from prelift.core.enums import Language
 from prelift.core.schemas import Name, Schema, SingleLine
@@ -8,8 +8,17 @@ from prelift.core.schemas import Name, Schema, SingleLine
 # Syntax only. EmailStr refuses internal domains such as .local, which warehouses use.
 _EMAIL_PATTERN = r"^[\w.!#$%&'*+/=?^`{|}~-]+@[\w-]+(\.[\w-]+)+$"
 
+
+def _lower_email(email: str) -> str:
+    # lower() alone turns the Turkish capital of "i" into "i" with a combining dot.
+    return email.replace("İ", "i").lower()
+
+
 Email = Annotated[
-    str, StringConstraints(to_lower=True, max_length=254, pattern=_EMAIL_PATTERN), SingleLine
+    str,
+    StringConstraints(max_length=254, pattern=_EMAIL_PATTERN),
+    SingleLine,
+    AfterValidator(_lower_email),
 ]
 CurrentPassword = Annotated[str, Field(min_length=1, max_length=128, repr=False)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=128, repr=False)]

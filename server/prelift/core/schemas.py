@@ -19,15 +19,18 @@ class Schema(BaseModel):
 
 
 def clean_text(text: str) -> str:
-    return unicodedata.normalize("NFC", _UNSUPPORTED_CHARACTERS.sub("", text)).strip()
+    return _UNSUPPORTED_CHARACTERS.sub("", text).strip()
 
 
 def _clean_multiline(value: object) -> object:
+    # No NFC: it can lengthen a note past the limit that the phone checked, and so cost a check.
     return clean_text(value) if isinstance(value, str) else value
 
 
 def _clean_single_line(value: object) -> object:
-    return " ".join(clean_text(value).split()) if isinstance(value, str) else value
+    if not isinstance(value, str):
+        return value
+    return " ".join(unicodedata.normalize("NFC", clean_text(value)).split())
 
 
 def require_unique(items: list[ItemT]) -> list[ItemT]:

@@ -115,3 +115,9 @@ def test_sign_in_fails_when_the_password_changes_during_verification(client, run
 
     monkeypatch.setattr(service, "verify_password", verify_during_change)
     assert request_sign_in(client, user.email).status_code == 401
+
+
+def test_email_ignores_the_case_of_a_turkish_dotted_i(client, run_sql):
+    user = create_user(client)
+    run_sql("UPDATE credentials SET email = 'ismail' || email WHERE user_id = $1", user.id)
+    assert request_sign_in(client, f"İsmail{user.email}").status_code == 200

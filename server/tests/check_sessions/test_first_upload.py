@@ -71,3 +71,9 @@ def test_photo_id_of_another_session_gets_409(org):
         "POST", "/sessions", org.build_check({"tyres": "no"}, photos=photos)
     )
     assert parse_error(response) == (409, "session_conflict", "photos")
+
+
+def test_note_that_normalisation_would_lengthen_does_not_cost_the_check(org):
+    note = "\N{BENGALI LETTER YYA}".ljust(300, "a")
+    receipt = org.upload_check({"brakes": "no"}, photos=[org.build_photo("brakes", note)])
+    assert org.get_answers(receipt["id"])["brakes"]["notes"] == [note]
