@@ -11,7 +11,7 @@ import type { PdfDocument } from '@/services/documents/documentExporter';
 import { colors } from '@/theme';
 
 import { html, TrustedHtml } from './html';
-import { createPdfDocument } from './pageLayout';
+import { createPdfDocument, renderPropertyList } from './pageLayout';
 
 interface ChecklistDocumentOptions {
   language: Language;
@@ -28,8 +28,7 @@ const STYLES = `
   .summary { display: flex; gap: 20pt; }
   .details { flex: 1; }
   .version { margin: 6pt 0 12pt; color: ${colors.primary700}; font-size: 14pt; font-weight: bold; }
-  dt { font-size: 9pt; }
-  dd { margin-bottom: 7pt; font-weight: bold; }
+  dd { margin-bottom: 7pt; }
   .instruction { margin-top: 12pt; padding: 9pt 11pt; border-radius: 8pt; background: ${colors.primary50}; }
   .code { flex: none; align-self: flex-start; padding: 4pt; border: 1pt solid ${colors.inputBorder}; border-radius: 12pt; }
   .code svg { display: block; width: 85mm; height: 85mm; }
@@ -62,7 +61,7 @@ export async function createChecklistDocument(
         <div class="details">
           <h1>${snapshot.name}</h1>
           <p class="version">${version}</p>
-          <dl>${renderProperties(snapshot, options)}</dl>
+          ${renderProperties(snapshot, options)}
           <p class="instruction">
             ${t('catalogue.pdf.instruction', { button: t('driver.scanChecklist') })}
           </p>
@@ -80,19 +79,13 @@ export async function createChecklistDocument(
 function renderProperties(
   { area, intensity }: ChecklistSnapshot,
   { language, t, publishedAtLocal }: ChecklistDocumentOptions,
-): TrustedHtml[] {
+): TrustedHtml {
   const { formatDate } = createDateFormatter(language, t);
-  return [
+  return renderPropertyList([
     [t('catalogue.checklistEditor.area'), area],
     [t('catalogue.checklistEditor.intensity'), t(`catalogue.intensities.${intensity}`)],
     [t('catalogue.pdf.publishedOn'), publishedAtLocal && formatDate(publishedAtLocal, 'PPP')],
-  ]
-    .filter(([, value]) => value)
-    .map(
-      ([label, value]) =>
-        html`<dt class="secondary">${label}</dt>
-          <dd>${value}</dd>`,
-    );
+  ]);
 }
 
 function renderQuestions(

@@ -28,6 +28,8 @@ const BASE_STYLES = `
   }
   h1 { font-size: 23pt; line-height: 1.15; }
   h2 { margin: 16pt 0 6pt; font-size: 13pt; break-after: avoid; }
+  dt { font-size: 9pt; }
+  dd { font-weight: bold; }
   .masthead {
     display: flex;
     align-items: baseline;
@@ -52,6 +54,22 @@ function createFooterStyles(title: string): string {
     @bottom-left { content: ${quoteCssString(title)}; ${font} }
     @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; ${font} }
   }`;
+}
+
+/** Omits the properties that have no value. */
+export function renderPropertyList(
+  properties: [label: string, value: string | null | undefined][],
+): TrustedHtml {
+  const items = properties
+    .filter(([, value]) => value)
+    .map(
+      ([label, value]) =>
+        html`<div>
+          <dt class="secondary">${label}</dt>
+          <dd>${value}</dd>
+        </div>`,
+    );
+  return html`<dl>${items}</dl>`;
 }
 
 /** Wraps content in the self-contained A4 layout that all of the app's PDFs share. */

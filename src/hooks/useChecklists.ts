@@ -11,10 +11,14 @@ import type {
   ChecklistDuplicate,
   ChecklistSnapshot,
   ChecklistWithdraw,
+  StarterChecklist,
+  StarterChecklistKey,
+  StarterImportResult,
 } from '@/api/schema';
 
 import { useApi } from './useAccount';
 import { useListCacheUpdate } from './useListCacheUpdate';
+import { useQuestionCacheReset } from './useQuestions';
 
 const CHECKLISTS_KEY = ['checklists'];
 
@@ -72,4 +76,30 @@ export function useDuplicateChecklist(checklistId: string): ChecklistMutation<Ch
 export function useDeleteChecklist(checklistId: string): UseMutationResult<void, Error, void> {
   const api = useApi();
   return useMutation({ mutationFn: () => api.deleteChecklist(checklistId) });
+}
+
+export function useStarterChecklists(): UseQueryResult<StarterChecklist[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['starterChecklists'],
+    queryFn: async () => (await api.listStarterChecklists()).items,
+  });
+}
+
+export function useImportStarterChecklist(): UseMutationResult<
+  StarterImportResult,
+  Error,
+  StarterChecklistKey
+> {
+  const api = useApi();
+  const updateChecklistCache = useListCacheUpdate<Checklist>(CHECKLISTS_KEY);
+  const resetQuestionCache = useQuestionCacheReset();
+  return useMutation({
+    mutationFn: (key) => api.importStarterChecklist(key),
+    onSuccess({ checklist }) {
+      updateChecklistCache(checklist);
+      // The editor shows a question that the cache lacks as deleted.
+      resetQuestionCache();
+    },
+  });
 }

@@ -2,6 +2,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -21,6 +22,12 @@ export function useQuestions(): UseQueryResult<Question[]> {
     queryKey: QUESTIONS_KEY,
     queryFn: async () => (await api.listQuestions()).items,
   });
+}
+
+/** Returns a function that discards the cached questions, after the server has added some. */
+export function useQuestionCacheReset(): () => void {
+  const queryClient = useQueryClient();
+  return () => void queryClient.resetQueries({ queryKey: QUESTIONS_KEY });
 }
 
 export function useQuestionLanguages(): Language[] {

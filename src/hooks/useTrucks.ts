@@ -20,6 +20,11 @@ export function useTruckOverviews(): UseQueryResult<TruckOverviewList> {
   return useQuery({ queryKey: ['truckOverviews'], queryFn: () => api.listTruckOverviews() });
 }
 
+export function useDeletedTrucks(): UseQueryResult<TruckList> {
+  const api = useApi();
+  return useQuery({ queryKey: ['deletedTrucks'], queryFn: () => api.listDeletedTrucks() });
+}
+
 /** "register" creates the truck only if no deleted truck had its module. */
 export type TruckSaveTarget =
   { action: 'register' | 'create' } | { action: 'update' | 'restore'; truckId: string };

@@ -2,6 +2,8 @@ import { ChecklistEditorScreen } from '@/screens/manager/checklists/ChecklistEdi
 import { ChecklistQrScreen } from '@/screens/manager/checklists/ChecklistQrScreen';
 import { ChecklistsScreen } from '@/screens/manager/checklists/ChecklistsScreen';
 import { QuestionPickerScreen } from '@/screens/manager/checklists/QuestionPickerScreen';
+import type { ReviewNoticeProps } from '@/screens/manager/checklists/ReviewNotice';
+import { StarterChecklistsScreen } from '@/screens/manager/checklists/StarterChecklistsScreen';
 import { WithdrawChecklistScreen } from '@/screens/manager/checklists/WithdrawChecklistScreen';
 import { ArchivedQuestionsScreen } from '@/screens/manager/questions/ArchivedQuestionsScreen';
 import { QuestionCatalogueScreen } from '@/screens/manager/questions/QuestionCatalogueScreen';
@@ -20,8 +22,11 @@ export type CatalogueRoutes = {
     pickerQuestionIds?: string[];
   };
   Checklists: undefined;
+  StarterChecklists: undefined;
   /** `pickedQuestionIds` is the result of the QuestionPicker. */
-  ChecklistEditor: { checklistId?: string; pickedQuestionIds?: string[] } | undefined;
+  ChecklistEditor:
+    | { checklistId?: string; pickedQuestionIds?: string[]; reviewNotice?: ReviewNoticeProps }
+    | undefined;
   QuestionPicker: { questionIds: string[] };
   ChecklistQr: { checklistId: string };
   WithdrawChecklist: { checklistId: string };
@@ -33,6 +38,7 @@ export const catalogueScreens = (
     <Stack.Screen name="ArchivedQuestions" component={ArchivedQuestionsScreen} />
     <Stack.Screen name="QuestionEditor" component={QuestionEditorScreen} />
     <Stack.Screen name="Checklists" component={ChecklistsScreen} />
+    <Stack.Screen name="StarterChecklists" component={StarterChecklistsScreen} />
     <Stack.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
     <Stack.Screen name="QuestionPicker" component={QuestionPickerScreen} />
     <Stack.Screen name="ChecklistQr" component={ChecklistQrScreen} />

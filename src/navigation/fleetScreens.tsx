@@ -20,9 +20,10 @@ export type FleetRoutes = {
   Trucks: { filter: TruckFilter } | undefined;
   TruckDetail: { truckId: string };
   /** ReadModule returns its result as `tappedModuleId`. */
-  TruckEditor: { truckId?: string; tappedModuleId?: string } | undefined;
+  TruckEditor:
+    { truckId?: string; initialChecklistId?: string; tappedModuleId?: string } | undefined;
   ReadModule: undefined;
-  AssignChecklist: { checklistId: string } | undefined;
+  AssignChecklist: { checklistId?: string } | undefined;
   CheckHistory: { truck?: TruckSummary; range?: DateRange } | undefined;
   CheckDetail: { sessionId: string };
   Defects: { truck: TruckSummary } | undefined;

@@ -45,7 +45,12 @@ export function createTestDevice() {
     photoFiles: new InMemoryPhotoFiles(),
     keyValueStorage: new InMemoryKeyValueStorage(),
     tokenStorage: new InMemoryTokenStorage(),
-    documentExporter: { sharePdf: jest.fn(), printPdf: jest.fn(), shareCsv: jest.fn() },
+    documentExporter: {
+      sharePdf: jest.fn(),
+      printPdf: jest.fn(),
+      shareCsv: jest.fn(),
+      downloadPhoto: jest.fn(),
+    },
     DateInput: ({ accessibilityLabel, value, onChange }) =>
       createElement(TextInput, { accessibilityLabel, value, onChangeText: onChange }),
     connectivity: new SwitchableConnectivity(),

@@ -16,10 +16,13 @@ const PHOTO_UPLOAD_TIMEOUT_MS = 60_000;
 
 export type HistoryQuery = NonNullable<paths['/history']['get']['parameters']['query']>;
 
+type HistoryExportQuery = NonNullable<paths['/history/export']['get']['parameters']['query']>;
+
 export interface CheckApi {
   uploadSession(upload: SessionUpload): Promise<SessionReceipt>;
   uploadPhoto(sessionId: string, photoId: string, file: UploadFile): Promise<PhotoReceipt>;
   listHistory(query: HistoryQuery): Promise<HistoryPage>;
+  getHistoryExportUrl(query: HistoryExportQuery): Promise<AuthorizedUrl>;
   getSession(sessionId: string): Promise<SessionDetail>;
   getPhotoUrl(photoId: string, size: PhotoSize): Promise<AuthorizedUrl>;
 }
@@ -42,6 +45,7 @@ export function createCheckApi(http: HttpClient): CheckApi {
       });
     },
     listHistory: (params) => http.sendRequest({ url: '/history', params }),
+    getHistoryExportUrl: (params) => http.getAuthorizedUrl('/history/export', params),
     getSession: (id) => http.sendRequest({ url: `/sessions/${id}` }),
     getPhotoUrl: (id, size) => http.getAuthorizedUrl(`/photos/${id}`, { size }),
   };

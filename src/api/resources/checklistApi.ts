@@ -7,6 +7,9 @@ import type {
   ChecklistSnapshot,
   ChecklistUpdate,
   ChecklistWithdraw,
+  StarterChecklistKey,
+  StarterChecklistList,
+  StarterImportResult,
 } from '../schema';
 
 export interface ChecklistApi {
@@ -18,6 +21,8 @@ export interface ChecklistApi {
   publishChecklist(checklistId: string): Promise<Checklist>;
   withdrawChecklist(checklistId: string, request: ChecklistWithdraw): Promise<Checklist>;
   duplicateChecklist(checklistId: string, request: ChecklistDuplicate): Promise<Checklist>;
+  listStarterChecklists(): Promise<StarterChecklistList>;
+  importStarterChecklist(key: StarterChecklistKey): Promise<StarterImportResult>;
 }
 
 export function createChecklistApi(http: HttpClient): ChecklistApi {
@@ -35,5 +40,8 @@ export function createChecklistApi(http: HttpClient): ChecklistApi {
       http.sendRequest({ method: 'POST', url: `/checklists/${id}/withdraw`, data }),
     duplicateChecklist: (id, data) =>
       http.sendRequest({ method: 'POST', url: `/checklists/${id}/duplicate`, data }),
+    listStarterChecklists: () => http.sendRequest({ url: '/starter-checklists' }),
+    importStarterChecklist: (key) =>
+      http.sendRequest({ method: 'POST', url: `/starter-checklists/${key}/import` }),
   };
 }

@@ -12,7 +12,7 @@ export interface TruckApi {
   listTrucks(): Promise<TruckList>;
   getTruckByModule(moduleId: string, timeoutMs?: number): Promise<Truck>;
   listTruckOverviews(): Promise<TruckOverviewList>;
-  listDeletedTrucks(moduleId: string): Promise<TruckList>;
+  listDeletedTrucks(moduleId?: string): Promise<TruckList>;
   createTruck(truck: TruckCreate): Promise<Truck>;
   updateTruck(truckId: string, update: TruckUpdate): Promise<Truck>;
   deleteTruck(truckId: string): Promise<void>;

@@ -1,8 +1,10 @@
+import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { DocumentExporter } from './documentExporter';
+import { downloadFile } from './downloadFile';
 import { createFileName } from './fileName';
 
 /** In points. `margins` applies only on iOS; Android takes them from the HTML's `@page` rule. */
@@ -28,10 +30,20 @@ export const deviceDocumentExporter: DocumentExporter = {
     }
   },
 
-  async shareCsv({ url, headers }, title) {
+  async shareCsv(request, title) {
     const file = prepareExportFile(createFileName(title, 'csv'));
-    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    await downloadFile(request, file, 'csv');
     await shareAsync(file.uri, { ...FILE_TYPES.csv, dialogTitle: title });
+  },
+
+  async downloadPhoto(request) {
+    const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+    await downloadFile(request, file, 'jpeg');
+    try {
+      return `data:image/jpeg;base64,${await file.base64()}`;
+    } finally {
+      file.delete();
+    }
   },
 };
 

@@ -5,17 +5,23 @@ export interface PdfDocument {
   title: string;
 }
 
-export interface RemoteFile {
+export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
+  signal: AbortSignal;
 }
 
-/** Sharing and printing also resolve when the user cancels, so neither proves delivery. */
+/**
+ * Sharing and printing also resolve when the user cancels, so neither proves delivery.
+ * A download that fails, is aborted or has another format rejects with NetworkError.
+ */
 export interface DocumentExporter {
   /** Renders an A4 PDF and opens the share sheet. */
   sharePdf(document: PdfDocument): Promise<void>;
   /** Opens the system print dialog. */
   printPdf(document: PdfDocument): Promise<void>;
-  /** Streams a CSV file to disk and opens the share sheet. Rejects if the download fails. */
-  shareCsv(file: RemoteFile, title: string): Promise<void>;
+  /** Streams a CSV file to disk and opens the share sheet. */
+  shareCsv(request: DownloadRequest, title: string): Promise<void>;
+  /** Resolves a JPEG as a data URI, for a PdfDocument. */
+  downloadPhoto(request: DownloadRequest): Promise<string>;
 }

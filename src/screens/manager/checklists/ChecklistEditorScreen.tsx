@@ -10,7 +10,7 @@ import { ChecklistForm } from './ChecklistForm';
 export function ChecklistEditorScreen({ route }: ScreenProps<'ChecklistEditor'>): ReactElement {
   const { t } = useTranslation();
   const query = useChecklists();
-  const { checklistId, pickedQuestionIds } = route.params ?? {};
+  const { checklistId, pickedQuestionIds, reviewNotice } = route.params ?? {};
   if (!checklistId) return <ChecklistForm pickedQuestionIds={pickedQuestionIds} />;
   return (
     <RecordLoader
@@ -23,6 +23,7 @@ export function ChecklistEditorScreen({ route }: ScreenProps<'ChecklistEditor'>)
           key={checklistId}
           checklist={checklist}
           pickedQuestionIds={pickedQuestionIds}
+          reviewNotice={reviewNotice}
         />
       )}
     </RecordLoader>

@@ -16,15 +16,22 @@ import { buttonRowStyles } from './buttonRowStyles';
 import { ChecklistMenu } from './ChecklistMenu';
 import { ChecklistQuestionsField } from './ChecklistQuestionsField';
 import { ChecklistStatusBanner } from './ChecklistStatusBanner';
+import { ReviewNotice, type ReviewNoticeProps } from './ReviewNotice';
 import { useChecklistForm } from './useChecklistForm';
 
 interface ChecklistFormProps {
   /** Undefined creates a checklist. */
   checklist?: Checklist;
   pickedQuestionIds?: string[];
+  /** Shown in place of a draft's status. */
+  reviewNotice?: ReviewNoticeProps;
 }
 
-export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormProps): ReactElement {
+export function ChecklistForm({
+  checklist,
+  pickedQuestionIds,
+  reviewNotice,
+}: ChecklistFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const { form, pendingAction, submitForm, allowLeaving } = useChecklistForm(checklist);
@@ -78,7 +85,11 @@ export function ChecklistForm({ checklist, pickedQuestionIds }: ChecklistFormPro
       headerAction={checklist && <ChecklistMenu checklist={checklist} onDeleted={allowLeaving} />}
       footer={hasChanges || pendingAction ? submitActions : qrButton}
     >
-      {checklist && <ChecklistStatusBanner checklist={checklist} hasChanges={hasChanges} />}
+      {reviewNotice && checklist?.status === 'draft' ? (
+        <ReviewNotice {...reviewNotice} />
+      ) : (
+        checklist && <ChecklistStatusBanner checklist={checklist} hasChanges={hasChanges} />
+      )}
       <FormInput
         control={control}
         name="name"

@@ -9,6 +9,7 @@ import { Banner, Caption, ListCard, SectionHeading } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/domain/languages';
 import { useCheckDetail } from '@/hooks/useCheckHistory';
 import { useDateFormatter } from '@/i18n/dateFormatter';
+import { formatDuration } from '@/i18n/formatDuration';
 import type { ScreenProps } from '@/navigation/routes';
 import { checkAppearances } from '@/screens/manager/parts/checkAppearances';
 import { PropertyRow } from '@/screens/manager/parts/PropertyRow';
@@ -17,13 +18,18 @@ import { TruckLinkRow } from '@/screens/manager/parts/TruckLinkRow';
 import { usePhotoViewer } from '@/screens/manager/parts/usePhotoViewer';
 
 import { AnswerRow } from './AnswerRow';
-import { formatDuration } from './formatDuration';
+import { ReportExportButton } from './ReportExportButton';
 
 export function CheckDetailScreen({ route }: ScreenProps<'CheckDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useCheckDetail(route.params.sessionId);
   return (
-    <Screen title={t('fleet.check.title')} variant="cards" onRefresh={query.refetch}>
+    <Screen
+      title={t('fleet.check.title')}
+      variant="cards"
+      footer={query.data && <ReportExportButton check={query.data} />}
+      onRefresh={query.refetch}
+    >
       <QueryContent query={query}>{(check) => <CheckDetail check={check} />}</QueryContent>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError, NetworkError } from '@/api/apiError';
 import type { SessionDetail } from '@/api/schema';
-import { mirrorQuestion, tyreQuestion } from '@/testing/fixtures';
+import { buildTruck, mirrorQuestion, tyreQuestion } from '@/testing/fixtures';
 import {
   buildAnswerDetail,
   buildDefect,
@@ -52,6 +52,19 @@ describe('the list', () => {
 
     expect(api.getCalls('listHistory').at(-1)?.parameters).toMatchObject([
       { startDate: '2027-01-05', endDate: '2027-01-05' },
+    ]);
+  });
+
+  test('filters by a deleted truck', async () => {
+    const items = [buildTruck({ id: 'old-truck', deleted: true })];
+    const { api } = await openManagerHome({ listDeletedTrucks: async () => ({ items }) });
+    await pressButton('Check history');
+    await pressButton('Truck: All trucks');
+
+    await pressControl('radio', /Truck deleted/);
+
+    expect(api.getCalls('listHistory').at(-1)?.parameters).toMatchObject([
+      { truckId: 'old-truck' },
     ]);
   });
 

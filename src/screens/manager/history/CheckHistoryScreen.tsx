@@ -1,18 +1,24 @@
 import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { ListScreen } from '@/components/shared/ListScreen';
 import { StateMessage } from '@/components/shared/StateMessage';
-import { Button } from '@/components/ui';
+import { Banner, Button, IconButton } from '@/components/ui';
 import { type HistoryFilter, markDayBoundaries } from '@/domain/checkHistory';
+import { useHistoryCsvExport } from '@/hooks/useCheckExports';
 import { useCheckHistory } from '@/hooks/useCheckHistory';
 import { useDashboard } from '@/hooks/useDashboard';
 import type { ScreenProps } from '@/navigation/routes';
 import { getPaginationProps } from '@/screens/manager/parts/pagination';
+import { colors } from '@/theme';
 
 import { CheckRow } from './CheckRow';
+import { ExportErrorBanner } from './ExportErrorBanner';
 import { HistoryFilters } from './HistoryFilters';
 
 export function CheckHistoryScreen({
@@ -31,6 +37,27 @@ export function CheckHistoryScreen({
   // The dashboard's date keeps the period filter usable while another filter's page loads.
   const dashboard = useDashboard().data;
   const today = pages?.[0]?.today ?? dashboard?.today;
+  const csvExport = useHistoryCsvExport();
+
+  const exportButton = csvExport.isPending ? (
+    <ActivityIndicator aria-hidden color={colors.primary700} />
+  ) : (
+    <IconButton
+      icon={Share}
+      label={t('fleet.export.csv')}
+      isDisabled={rows.length === 0}
+      onPress={() => csvExport.mutate(filter)}
+    />
+  );
+  const exportStatus = csvExport.error ? (
+    <ExportErrorBanner
+      error={csvExport.error}
+      fallbackMessage={t('fleet.export.csvFailed')}
+      onRetry={() => csvExport.mutate(filter)}
+    />
+  ) : (
+    csvExport.isPending && <Banner icon={Hourglass}>{t('fleet.export.csvPending')}</Banner>
+  );
 
   const emptyState = Object.values(filter).some(Boolean) ? (
     <StateMessage
@@ -52,6 +79,8 @@ export function CheckHistoryScreen({
   return (
     <ListScreen
       title={t('fleet.history.title')}
+      headerAction={exportButton}
+      footer={exportStatus}
       toolbar={
         <HistoryFilters
           filter={filter}

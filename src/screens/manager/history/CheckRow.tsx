@@ -9,10 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, BadgeRow, ListRow, Text } from '@/components/ui';
 import type { HistoryRow } from '@/domain/checkHistory';
 import { useDateFormatter } from '@/i18n/dateFormatter';
+import { formatDuration } from '@/i18n/formatDuration';
 import { checkAppearances } from '@/screens/manager/parts/checkAppearances';
 import { colors, radii, spacing } from '@/theme';
-
-import { formatDuration } from './formatDuration';
 
 interface CheckRowProps extends HistoryRow {
   isFirst: boolean;

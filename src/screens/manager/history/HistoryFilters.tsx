@@ -8,7 +8,7 @@ import { Chip, ChipRow, type Option, OptionSheet } from '@/components/ui';
 import type { HistoryFilter } from '@/domain/checkHistory';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useMembers } from '@/hooks/useMembers';
-import { useTruckOverviews } from '@/hooks/useTrucks';
+import { useDeletedTrucks, useTruckOverviews } from '@/hooks/useTrucks';
 import { checkAppearances } from '@/screens/manager/parts/checkAppearances';
 
 import { PeriodFilter } from './PeriodFilter';
@@ -18,7 +18,7 @@ const STATES: SessionState[] = ['passed', 'failed', 'abandoned'];
 interface HistoryFiltersProps {
   filter: HistoryFilter;
   today: string | undefined;
-  /** Offered even if it is deleted, or the truck list has not loaded. */
+  /** Offered even if the truck lists have not loaded. */
   initialTruck: TruckSummary | undefined;
   onChange: (changes: HistoryFilter) => void;
 }
@@ -30,9 +30,9 @@ export function HistoryFilters({
   onChange,
 }: HistoryFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const trucksQuery = useTruckOverviews();
+  const trucksQuery = useAllTrucks();
   const membersQuery = useMembers();
-  const trucks: TruckSummary[] = [...(trucksQuery.data?.items ?? [])];
+  const trucks: TruckSummary[] = [...(trucksQuery.data ?? [])];
   if (initialTruck && !trucks.some(({ id }) => id === initialTruck.id)) trucks.push(initialTruck);
 
   return (
@@ -45,7 +45,7 @@ export function HistoryFilters({
         options={trucks.map(({ id, fleetNumber, model, deleted }) => ({
           value: id,
           label: fleetNumber,
-          description: deleted ? t('fleet.truckDeleted') : model,
+          description: [deleted && t('fleet.truckDeleted'), model].filter(Boolean).join(' · '),
         }))}
         value={filter.truckId}
         onChange={(truckId) => onChange({ truckId })}
@@ -75,6 +75,19 @@ export function HistoryFilters({
       />
     </ChipRow>
   );
+}
+
+/** The current trucks, then the deleted ones, whose checks stay in the history. */
+function useAllTrucks(): QueryState<TruckSummary[]> {
+  const current = useTruckOverviews();
+  const deleted = useDeletedTrucks();
+  const trucks = current.data && deleted.data && [...current.data.items, ...deleted.data.items];
+  return {
+    // A truck is in both lists until both have been refetched after its deletion.
+    data: trucks && [...new Map(trucks.map((truck) => [truck.id, truck])).values()],
+    error: current.error ?? deleted.error,
+    refetch: () => Promise.all([current.refetch(), deleted.refetch()]),
+  };
 }
 
 interface OptionFilterProps<Value> {

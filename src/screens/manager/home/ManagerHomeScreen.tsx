@@ -1,5 +1,3 @@
-import History from 'lucide-react-native/icons/history';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,15 +5,14 @@ import { ErrorState, StaleDataBanner } from '@/components/shared/ErrorState';
 import { HeroScreen } from '@/components/shared/HeroScreen';
 import { HomeHero } from '@/components/shared/HomeHero';
 import { Skeleton } from '@/components/shared/Skeleton';
-import { Card, ListCard, ListRow } from '@/components/ui';
-import { getPeriodRange } from '@/domain/checkHistory';
+import { Card } from '@/components/ui';
+import { hasFleetData } from '@/domain/siteSetup';
 import { useAccount } from '@/hooks/useAccount';
 import { useDashboard } from '@/hooks/useDashboard';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { CountTiles } from './CountTiles';
-import { LockedOutTrucks } from './LockedOutTrucks';
-import { WeekChart } from './WeekChart';
+import { FleetSummary } from './FleetSummary';
+import { SectionLinks } from './SectionLinks';
 
 export function ManagerHomeScreen({ navigation }: ScreenProps<'ManagerHome'>): ReactElement {
   const { t } = useTranslation();
@@ -41,34 +38,12 @@ export function ManagerHomeScreen({ navigation }: ScreenProps<'ManagerHome'>): R
         </Card>
       )}
       {dashboard && (
-        <>
-          <CountTiles dashboard={dashboard} />
-          {error && <StaleDataBanner {...errorProps} />}
-          <LockedOutTrucks trucks={dashboard.lockedOutTrucks} today={dashboard.today} />
-          <WeekChart
-            days={dashboard.days}
-            onPress={() =>
-              navigation.navigate('CheckHistory', {
-                range: getPeriodRange('week', dashboard.today),
-              })
-            }
-          />
-        </>
+        <FleetSummary
+          dashboard={dashboard}
+          staleDataBanner={error && <StaleDataBanner {...errorProps} />}
+        />
       )}
-      <ListCard>
-        <ListRow
-          icon={ListChecks}
-          tone="neutral"
-          title={t('fleet.home.catalogue')}
-          onPress={() => navigation.navigate('QuestionCatalogue')}
-        />
-        <ListRow
-          icon={History}
-          tone="neutral"
-          title={t('fleet.history.title')}
-          onPress={() => navigation.navigate('CheckHistory')}
-        />
-      </ListCard>
+      <SectionLinks replacesCountTiles={!!dashboard && !hasFleetData(dashboard)} />
     </HeroScreen>
   );
 }

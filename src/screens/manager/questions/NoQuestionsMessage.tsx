@@ -5,16 +5,31 @@ import { useTranslation } from 'react-i18next';
 
 import { StateMessage } from '@/components/shared/StateMessage';
 import { Button } from '@/components/ui';
+import { StarterOrAddButtons } from '@/screens/manager/parts/StarterLinks';
 
-export function NoQuestionsMessage({ onAdd }: { onAdd: () => void }): ReactElement {
+interface NoQuestionsMessageProps {
+  /** Off while a checklist is being edited, because an import would open a second editor. */
+  offersStarters?: boolean;
+  onAdd: () => void;
+}
+
+export function NoQuestionsMessage({
+  offersStarters = false,
+  onAdd,
+}: NoQuestionsMessageProps): ReactElement {
   const { t } = useTranslation();
+  const addProps = { label: t('catalogue.questions.add'), onPress: onAdd };
   return (
     <StateMessage
       icon={ListChecks}
       title={t('catalogue.questions.emptyTitle')}
       message={t('catalogue.questions.emptyMessage')}
     >
-      <Button label={t('catalogue.questions.add')} icon={Plus} onPress={onAdd} />
+      {offersStarters ? (
+        <StarterOrAddButtons {...addProps} />
+      ) : (
+        <Button icon={Plus} {...addProps} />
+      )}
     </StateMessage>
   );
 }

@@ -33,7 +33,11 @@ export function QuestionCatalogueScreen({
       toolbar={list.toolbar}
       query={list.query}
       emptyState={
-        list.hasQuestions ? list.noMatchesMessage : <NoQuestionsMessage onAdd={addQuestion} />
+        list.hasQuestions ? (
+          list.noMatchesMessage
+        ) : (
+          <NoQuestionsMessage offersStarters onAdd={addQuestion} />
+        )
       }
       list={{
         ...list.listProps,

@@ -107,7 +107,11 @@ export function AssignChecklistScreen({
       footer={trucks.length > 0 && footer}
       query={query}
       emptyState={
-        <NoTrucksMessage isFiltered={trucks.length > 0} onClearFilters={() => setSearchText('')} />
+        <NoTrucksMessage
+          isFiltered={trucks.length > 0}
+          initialChecklistId={checklist?.id}
+          onClearFilters={() => setSearchText('')}
+        />
       }
       list={{
         ...scrollResetProps,

@@ -12,11 +12,14 @@ import type { Navigation } from '@/navigation/routes';
 interface NoTrucksMessageProps {
   /** Trucks exist, but the search or the filter hides them all. */
   isFiltered: boolean;
+  /** Preselected for the truck that the manager adds. */
+  initialChecklistId?: string;
   onClearFilters: () => void;
 }
 
 export function NoTrucksMessage({
   isFiltered,
+  initialChecklistId,
   onClearFilters,
 }: NoTrucksMessageProps): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function NoTrucksMessage({
       <Button
         icon={Plus}
         label={t('fleet.trucks.add')}
-        onPress={() => navigation.navigate('TruckEditor')}
+        onPress={() => navigation.navigate('TruckEditor', { initialChecklistId })}
       />
     </StateMessage>
   );

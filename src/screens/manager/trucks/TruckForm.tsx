@@ -49,7 +49,7 @@ export function TruckForm({ navigation, route, truck, otherTrucks }: TruckFormPr
       fleetNumber: truck?.fleetNumber ?? '',
       model: truck?.model ?? '',
       nfcModuleId: truck?.nfcModuleId ?? '',
-      checklistId: truck?.checklistId ?? null,
+      checklistId: truck?.checklistId ?? route.params?.initialChecklistId ?? null,
     },
     resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },
   });
