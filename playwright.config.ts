@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/scripts/chromium';
 import { APP_PORT, APP_URL, SECOND_API_URL } from './e2e/support/settings';
 
+const EMPTY_DATABASE_SPEC = 'firstUnlock.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
@@ -22,6 +24,15 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'empty-database', testMatch: EMPTY_DATABASE_SPEC },
+    {
+      name: 'features',
+      testIgnore: EMPTY_DATABASE_SPEC,
+      // `npm run test:e2e` sets this. A fixed dependency would also run before every single spec.
+      dependencies: process.env.E2E_FULL_RUN === '1' ? ['empty-database'] : [],
+    },
+  ],
   webServer: [
     {
       name: 'API',

@@ -1,6 +1,8 @@
-import { expect } from '@playwright/test';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import decodeQrCode from 'jsqr';
 
 import { AppPage } from './appPage';
+import { waitForSharedHtml } from '../pdf/waitForSharedHtml';
 
 /** The manager's questions and checklists. */
 export class CataloguePage extends AppPage {
@@ -53,10 +55,20 @@ export class CataloguePage extends AppPage {
     await this.pressButton(label);
   }
 
-  /** Resolves the HTML that the app hands to the phone's PDF renderer. */
+  /** Decodes the QR code on the screen, as another phone's camera would. */
+  async readQrCode() {
+    const code = this.page.getByRole('img', { name: this.t('catalogue.qr.code') });
+    const image = await loadImage(await code.screenshot());
+    const { width, height } = image;
+    const context = createCanvas(width, height).getContext('2d');
+    context.drawImage(image, 0, 0);
+    const result = decodeQrCode(context.getImageData(0, 0, width, height).data, width, height);
+    if (!result) throw new Error('The screen has no readable QR code');
+    return result.data;
+  }
+
   async exportPdf() {
     await this.pressButton(this.t('catalogue.qr.exportPdf'));
-    await expect.poll(() => this.device.getLastDocument()).toMatchObject({ action: 'sharePdf' });
-    return (await this.device.getLastDocument())!.content;
+    return waitForSharedHtml(this.device);
   }
 }

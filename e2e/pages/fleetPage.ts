@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Locator } from '@playwright/test';
 
 import { AppPage } from './appPage';
+import { waitForSharedHtml } from '../pdf/waitForSharedHtml';
 
 type FilterName = 'date' | 'truck' | 'driver' | 'result';
 
@@ -11,7 +14,7 @@ export class FleetPage extends AppPage {
   }
 
   openTrucks() {
-    return this.pressButton(new RegExp(`^\\d+ ${this.t('fleet.trucks.title')}$`));
+    return this.pressButton(new RegExp(`^(\\d+ )?${this.t('fleet.trucks.title')}$`));
   }
 
   openHistory() {
@@ -19,7 +22,12 @@ export class FleetPage extends AppPage {
   }
 
   openDefects() {
-    return this.pressRow(this.t('fleet.home.openDefects'));
+    const emptySiteLink = this.getButton(this.t('fleet.defects.title'));
+    return this.getRow(this.t('fleet.home.openDefects')).or(emptySiteLink).click();
+  }
+
+  pressSetupStep(name: 'checklist' | 'truck' | 'drivers') {
+    return this.pressRow(this.t(`fleet.setup.${name}`));
   }
 
   async readModule(moduleId: string) {
@@ -50,6 +58,20 @@ export class FleetPage extends AppPage {
   async setFilter(name: FilterName, option: string) {
     await this.pressFilter(name);
     await this.selectOption(option);
+  }
+
+  /** Resolves the file that the app hands to the share sheet. */
+  async exportCsv(buttonName: string | RegExp = this.t('fleet.export.csv')) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressButton(buttonName),
+    ]);
+    return readFile(await download.path(), 'utf8');
+  }
+
+  async exportReport() {
+    await this.pressButton(this.t('fleet.export.report'));
+    return waitForSharedHtml(this.device);
   }
 
   /** Starts on a defect, or on the defect list, where it takes the first one. */

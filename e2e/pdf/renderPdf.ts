@@ -20,7 +20,20 @@ export async function renderPdf(context: BrowserContext, html: string) {
   const pageTexts = await Promise.all(
     Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1).then(readText)),
   );
-  return { pageTexts, readQrCode: () => pdf.getPage(1).then(readQrCode) };
+  return {
+    pageTexts,
+    readQrCode: () => pdf.getPage(1).then(readQrCode),
+    readImageWidths: () => pdf.getPage(1).then(readImageWidths),
+  };
+}
+
+/** The width in pixels of each embedded image. */
+async function readImageWidths(page: PDFPageProxy) {
+  const { OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const { fnArray, argsArray } = await page.getOperatorList();
+  return (argsArray as [id: string, width: number][])
+    .filter((_, index) => fnArray[index] === OPS.paintImageXObject)
+    .map(([, width]) => width);
 }
 
 /** Line breaks become single spaces. */
