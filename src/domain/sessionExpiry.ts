@@ -7,7 +7,7 @@ import { isBefore } from 'date-fns/isBefore';
 import { abandonSession, type CheckSession, isUnusedPass } from './checkSession';
 
 export const PASS_VALIDITY_MINUTES = 10;
-export const INACTIVITY_LIMIT_MINUTES = 30;
+const INACTIVITY_LIMIT_MINUTES = 30;
 
 export function isPassExpired({ finishedAt }: CheckSession, now: number): boolean {
   if (finishedAt === null) return true;

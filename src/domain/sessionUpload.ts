@@ -14,7 +14,7 @@ export type UploadTask =
   | { kind: 'photo'; session: CheckSession; photoId: string };
 
 /** Returns null while the check is running, because only ended checks upload. */
-export function toSessionUpload(session: CheckSession): SessionUpload | null {
+function toSessionUpload(session: CheckSession): SessionUpload | null {
   if (session.state === 'in_progress' || session.finishedAt === null) return null;
   const getNote = (questionId: string): string | null => session.answers[questionId]?.note || null;
   return {
