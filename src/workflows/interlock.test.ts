@@ -118,6 +118,16 @@ describe('no command is written', () => {
     expect(await app.unlockTruck(sessionId)).toBe('expired');
   });
 
+  test('for the still valid pass of a driver whom a 401 has signed out', async () => {
+    const { app, sessionId, api, otherDriver, truckModule } = await createPass();
+    api.userIdsByToken.clear();
+    await app.runtime.truckRefresher.refreshFleet();
+    await app.signIn(otherDriver);
+
+    expect(await app.unlockTruck(sessionId)).toBe('other_driver');
+    expect(truckModule.receivedCommands).toEqual([]);
+  });
+
   test('for the previous driver’s pass', async () => {
     const { app, sessionId, otherDriver } = await createPass();
     await signOut(app.runtime);
