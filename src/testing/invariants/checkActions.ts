@@ -31,6 +31,8 @@ export class CheckActions {
     const isShown = this.session?.answers[questionId]?.value === value;
     if (question === brakeQuestion && !isOk) {
       if (isShown || (isAccepted && this.session?.endReason !== 'expired')) this.recordShutdown();
+      // The app was killed during the press, and can have sent the shutdown without writing it.
+      else if (!isAccepted) check.hasUnwrittenShutdown = true;
       return;
     }
     if (isShown && check.answers.get(questionId) !== value) {
