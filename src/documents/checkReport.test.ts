@@ -26,6 +26,17 @@ test('says that an open defect is not resolved', () => {
   expect(renderReport({ answers: [buildDefectAnswer()] })).toContain('Not resolved yet');
 });
 
+test('the serious defect precedes an earlier minor one', () => {
+  const html = renderReport({
+    answers: [
+      buildDefectAnswer({ notes: ['Scratch'], defect: buildDefect({ locksOut: false }) }),
+      buildDefectAnswer({ notes: ['Pedal sinks'] }),
+    ],
+  });
+
+  expect(html.match(/Scratch|Pedal sinks/g)).toEqual(['Pedal sinks', 'Scratch']);
+});
+
 test.each([
   ['Reported without a photo', []],
   ['1 photo has not arrived', [{ id: 'photo-1', note: null, uploaded: false }]],

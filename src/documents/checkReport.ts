@@ -33,7 +33,7 @@ const STYLES = `
   .defect > * + * { margin-top: 5pt; }
   h3 { font-size: 11.5pt; }
   .note { white-space: pre-line; }
-  img { max-width: 47%; height: 170pt; margin: 3pt 6pt 3pt 0; object-fit: contain; vertical-align: top; }
+  img { max-width: 47%; height: 154pt; margin: 3pt 6pt 3pt 0; object-fit: contain; vertical-align: top; }
   .resolution { padding: 6pt 9pt; border-radius: 6pt; break-inside: avoid; }
   li { display: block; padding: 4pt 0; border-top: 0.5pt solid ${colors.inputBorder}; break-inside: avoid; }
   .number { width: 20pt; color: ${colors.primary700}; white-space: nowrap; }
@@ -45,9 +45,7 @@ const STYLES = `
 export function createCheckReport(check: SessionDetail, options: CheckReportOptions): PdfDocument {
   const { language, t, organisation } = options;
   const { truck, state, answers } = check;
-  const defects = answers.flatMap((answer, index) =>
-    answer.defect ? renderDefect(answer, answer.defect, index + 1, options) : [],
-  );
+  const defects = renderDefects(answers, options);
   return createPdfDocument({
     title: t('fleet.report.title', {
       fleetNumber: truck.fleetNumber,
@@ -97,6 +95,16 @@ function renderProperties(check: SessionDetail, options: CheckReportOptions): Tr
     [t('fleet.check.language'), LANGUAGE_NAMES[check.language]],
     [t('fleet.check.sentBy'), check.sentBy?.displayName],
   ]);
+}
+
+/** A serious defect is the last answer of its check, but belongs on the first page. */
+function renderDefects(answers: AnswerDetail[], options: CheckReportOptions): TrustedHtml[] {
+  return [
+    ...answers.filter(({ defect }) => defect?.locksOut),
+    ...answers.filter(({ defect }) => !defect?.locksOut),
+  ].flatMap((answer) =>
+    answer.defect ? renderDefect(answer, answer.defect, answers.indexOf(answer) + 1, options) : [],
+  );
 }
 
 function renderDefect(

@@ -12,6 +12,7 @@ import { ApiError } from '@/api/apiError';
 import type { StarterChecklist, StarterChecklistKey } from '@/api/schema';
 import { QueryContent } from '@/components/shared/QueryContent';
 import { Screen } from '@/components/shared/Screen';
+import { useIsCompact } from '@/components/shared/useIsCompact';
 import { Banner, Button, ListCard, ListRow, Text } from '@/components/ui';
 import { useImportStarterChecklist, useStarterChecklists } from '@/hooks/useChecklists';
 import { getErrorMessage } from '@/i18n/errorMessage';
@@ -30,6 +31,7 @@ export function StarterChecklistsScreen({
   navigation,
 }: ScreenProps<'StarterChecklists'>): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const query = useStarterChecklists();
   const starterImport = useImportStarterChecklist();
   const { error, isPending } = starterImport;
@@ -54,6 +56,8 @@ export function StarterChecklistsScreen({
         title={name}
         subtitle={t('common.questionCount', { count: questionCount })}
         onPress={isPending ? undefined : () => importStarter(key)}
+        // On a small phone, the longest German name needs the chevron's width.
+        {...(isCompact && { trailing: null })}
         {...(isImporting && {
           subtitle: t('catalogue.starters.importing'),
           trailing: <ActivityIndicator aria-hidden color={colors.primary700} />,
