@@ -33,7 +33,7 @@ const STYLES = `
   .defect > * + * { margin-top: 5pt; }
   h3 { font-size: 11.5pt; }
   .note { white-space: pre-line; }
-  img { max-width: 47%; height: 154pt; margin: 3pt 6pt 3pt 0; object-fit: contain; vertical-align: top; }
+  img { max-width: 47%; height: 140pt; margin: 3pt 6pt 3pt 0; object-fit: contain; vertical-align: top; }
   .resolution { padding: 6pt 9pt; border-radius: 6pt; break-inside: avoid; }
   li { display: block; padding: 4pt 0; border-top: 0.5pt solid ${colors.inputBorder}; break-inside: avoid; }
   .number { width: 20pt; color: ${colors.primary700}; white-space: nowrap; }

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import * as z from 'zod';
 
 import type { Checklist, ChecklistCreate } from '@/api/schema';
@@ -57,7 +58,10 @@ export function useChecklistForm(checklist: Checklist | undefined): ChecklistFor
   const publishing = usePublishChecklist();
 
   function showQrCode({ id, version }: Checklist): void {
-    showToast(t('catalogue.checklistEditor.published', { version }));
+    // The QR card shows the new version. A toast would cover that screen's Back and Print buttons.
+    AccessibilityInfo.announceForAccessibility(
+      t('catalogue.checklistEditor.published', { version }),
+    );
     allowLeaving();
     navigation.replace('ChecklistQr', { checklistId: id });
   }
