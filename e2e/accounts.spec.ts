@@ -122,6 +122,26 @@ test('after a password change, the screen stack remains and unsent results uploa
   expect(id).toBe(driver.id);
 });
 
+test('a 401 that precedes the password change’s response signs nobody out', async ({
+  app,
+  organisation: { manager },
+}) => {
+  await app.signIn(manager);
+  await app.page.route(`${API_URL}/auth/change-password`, async (route) => {
+    const response = await route.fetch();
+    const refusal = app.page.waitForResponse((other) => other.status() === 401);
+    await app.device.setOnline(false);
+    await app.device.setOnline(true);
+    await refusal;
+    await route.fulfill({ response });
+  });
+
+  await app.changePassword(manager.password, NEW_PASSWORD);
+
+  await expect(app.getText('Your password is changed.')).toBeVisible();
+  await expect(app.getHeading('Settings')).toBeVisible();
+});
+
 test('an account is deleted only after its unsent results have arrived', async ({
   appWithUnsentResult: app,
   organisation: { driver, manager },

@@ -82,7 +82,7 @@ export class FakeApi {
     ]);
     await this.delayResponse(method, parameters);
     if (response.status === 'fulfilled') return response.value;
-    if (hasStatus(response.reason, 401)) credential?.onUnauthorized();
+    if (hasStatus(response.reason, 401)) credential?.onUnauthorized(token ?? null);
     throw response.reason;
   }
 

@@ -70,8 +70,6 @@ export class AccountPage extends AppPage {
 
   async openMember({ displayName }: { displayName: string }) {
     await this.openTeam();
-    // Waits for a stable layout. The browser measures rows late, and FlashList throws if one is gone.
-    await this.getButton(this.t('team.invite.share')).click({ trial: true });
     await this.page.getByRole('searchbox').fill(displayName);
     await this.pressRow(displayName);
   }

@@ -7,8 +7,8 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 
 export interface ApiCredential {
   getToken(): Promise<string | null>;
-  /** Called when the server refuses the token. */
-  onUnauthorized(): void;
+  /** Called with the token that the server refused. */
+  onUnauthorized(token: string | null): void;
 }
 
 export interface AuthorizedUrl {
@@ -30,15 +30,13 @@ export function createHttpClient(baseUrl: string, credential: ApiCredential | nu
     validateStatus: null,
   });
 
-  async function getHeaders(): Promise<Record<string, string>> {
-    const token = await credential?.getToken();
-    return token ? { Authorization: `Bearer ${token}` } : {};
-  }
-
-  async function fetchResponse(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  async function fetchResponse(
+    config: AxiosRequestConfig,
+  ): Promise<{ response: AxiosResponse<unknown>; token: string | null }> {
     try {
-      const headers = { ...config.headers, ...(await getHeaders()) };
-      return await instance.request({ ...config, headers });
+      const token = (await credential?.getToken()) ?? null;
+      const headers = { ...config.headers, ...getHeaders(token) };
+      return { response: await instance.request({ ...config, headers }), token };
     } catch {
       // The axios error holds the token and the body, so it must not reach a crash report.
       throw new NetworkError(`No response to a ${config.method ?? 'GET'} request`);
@@ -47,17 +45,22 @@ export function createHttpClient(baseUrl: string, credential: ApiCredential | nu
 
   return {
     async sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-      const response = await fetchResponse(config);
+      const { response, token } = await fetchResponse(config);
       const error = getResponseError(response);
-      if (error instanceof ApiError && error.status === 401) credential?.onUnauthorized();
+      if (error instanceof ApiError && error.status === 401) credential?.onUnauthorized(token);
       if (error) throw error;
       return response.data as Body;
     },
 
     async getAuthorizedUrl(path, params) {
-      return { url: instance.getUri({ url: path, params }), headers: await getHeaders() };
+      const headers = getHeaders(await credential?.getToken());
+      return { url: instance.getUri({ url: path, params }), headers };
     },
   };
+}
+
+function getHeaders(token?: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
 function getResponseError({ status, data }: AxiosResponse<unknown>): Error | null {

@@ -28,6 +28,8 @@ const accountStateSchema = z.object({
   signedIn: z.object({ credentialId: z.string(), account: accountSchema }).nullable(),
   /** Also those of signed-out users, until their results are sent and the token is revoked. */
   credentials: z.array(credentialSchema),
+  /** The server, not the user, ended the latest sign-in. */
+  wasTokenRefused: z.boolean(),
   /** Null means the phone's language. */
   language: z.enum(LANGUAGES).nullable(),
   /** The user chose `language`, and their account does not have it yet. */
@@ -40,6 +42,7 @@ export type AccountState = z.infer<typeof accountStateSchema>;
 const INITIAL_STATE: AccountState = {
   signedIn: null,
   credentials: [],
+  wasTokenRefused: false,
   language: null,
   isLanguageUnsent: false,
 };

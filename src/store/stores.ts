@@ -23,6 +23,8 @@ export interface Stores {
   snapshots: SnapshotStore;
   /** In memory only. */
   network: StoreApi<NetworkState>;
+  /** Tokens that a password change on this phone replaces. Their 401 signs nobody out. */
+  replacedTokens: Set<string | null>;
 }
 
 export interface StoreContext {
@@ -44,7 +46,7 @@ export async function loadStores(services: AppServices): Promise<Stores> {
     isUploadDelayed: false,
     uploadingSessionId: null,
   }));
-  return { ...persistedStores, network };
+  return { ...persistedStores, network, replacedTokens: new Set() };
 }
 
 export async function retryFailedWrites(stores: Stores): Promise<void> {

@@ -12,7 +12,9 @@ export interface MemberAccess {
 export function getApiClient(context: StoreContext, credentialId: string): ApiClient {
   return context.services.createApiClient({
     getToken: () => context.services.tokenStorage.getToken(credentialId),
-    onUnauthorized: () => void removeCredential(context, credentialId),
+    onUnauthorized(token) {
+      if (!context.stores.replacedTokens.has(token)) void removeCredential(context, credentialId);
+    },
   });
 }
 
@@ -35,6 +37,7 @@ export async function removeCredential(
     ...state,
     ...(state.signedIn?.credentialId === credentialId && {
       signedIn: null,
+      wasTokenRefused: true,
       isLanguageUnsent: false,
     }),
     credentials: state.credentials.filter(({ id }) => id !== credentialId),

@@ -51,6 +51,7 @@ export function createUploadQueue(context: StoreContext): UploadQueue {
       return true;
     } catch (error) {
       if (hasStatus(error, 401)) {
+        if (stores.replacedTokens.has(token.value)) return false;
         await removeCredential(context, credentialId);
         return true;
       }

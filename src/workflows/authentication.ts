@@ -1,4 +1,4 @@
-import type { Language, SignInRequest } from '@/api/schema';
+import type { Language, PasswordReset, SignInRequest, SignUpRequest } from '@/api/schema';
 import { abandonSession } from '@/domain/checkSession';
 import { StorageError } from '@/domain/storageError';
 import { accountSchema } from '@/store/accountStore';
@@ -12,7 +12,17 @@ export async function signIn(runtime: Runtime, request: SignInRequest): Promise<
   await signInWithToken(runtime, token);
 }
 
-export async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
+export async function signUp(runtime: Runtime, request: SignUpRequest): Promise<void> {
+  const { token } = await runtime.services.createApiClient(null).signUp(request);
+  await signInWithToken(runtime, token);
+}
+
+export async function resetPassword(runtime: Runtime, request: PasswordReset): Promise<void> {
+  const { token } = await runtime.services.createApiClient(null).resetPassword(request);
+  await signInWithToken(runtime, token);
+}
+
+async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
   const { services, stores } = runtime;
   const credential = { getToken: async () => token, onUnauthorized: () => undefined };
   const response = await services.createApiClient(credential).getAccount();
@@ -31,17 +41,22 @@ export async function signInWithToken(runtime: Runtime, token: string): Promise<
   void synchronizeWithServer(runtime);
 }
 
-/** Works offline. The upload queue revokes the token once the user's results are sent. */
-export async function signOut(runtime: Runtime): Promise<void> {
-  const { services, stores } = runtime;
+/** Ends the signed-in user's running check and unused passes. */
+export async function cancelOpenChecks({ services, stores }: Runtime): Promise<void> {
   const userId = stores.account.getAccount()?.id;
   const now = services.clock.getTime();
   await stores.sessions.forceUpdateOfAllSessions((session) =>
     session.driverId === userId ? abandonSession(session, 'cancelled', now) : session,
   );
-  await stores.account.forceStateUpdate((state) => ({
+}
+
+/** Works offline. The upload queue revokes the token once the user's results are sent. */
+export async function signOut(runtime: Runtime): Promise<void> {
+  await cancelOpenChecks(runtime);
+  await runtime.stores.account.forceStateUpdate((state) => ({
     ...state,
     signedIn: null,
+    wasTokenRefused: false,
     isLanguageUnsent: false,
   }));
   void runtime.uploadQueue.sendPending();

@@ -6,6 +6,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui';
 import { colors, spacing } from '@/theme';
 
 import { StaleDataBanner } from './ErrorState';
+import { ListCell } from './ListCell';
 import { QueryContent, type QueryState } from './QueryContent';
 import { ScreenFrame, useBottomPadding } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -43,6 +44,7 @@ export function ListScreen<Item>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={contentStyle}
           maintainVisibleContentPosition={{ disabled: true }}
+          CellRendererComponent={ListCell}
           ItemSeparatorComponent={RowGap}
           ListHeaderComponent={
             query.error ? (

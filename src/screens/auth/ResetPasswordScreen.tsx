@@ -9,7 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 import { createAccountFields, getNextKeyProps } from '@/screens/parts/accountFields';
 import { FormScreen } from '@/screens/parts/FormScreen';
-import { resetPassword } from '@/workflows/account';
+import { resetPassword } from '@/workflows/authentication';
 
 export function ResetPasswordScreen({
   route: { params },

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,13 @@ import * as z from 'zod';
 
 import { ScrollScreen } from '@/components/shared/Screen';
 import { Banner, Button, FormInput } from '@/components/ui';
+import { useAccountState } from '@/hooks/useAccount';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
 import { createAccountFields, getNextKeyProps } from '@/screens/parts/accountFields';
 import { spacing } from '@/theme';
-import { signInWithPassword } from '@/workflows/account';
-import { hasSignInMarker } from '@/workflows/signInMarker';
+import { signIn } from '@/workflows/authentication';
 
 import { SignInHeader } from './SignInHeader';
 
@@ -23,17 +22,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation();
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
-  const { data: wasTokenRefused } = useQuery({
-    queryKey: ['signInMarker'],
-    queryFn: () => hasSignInMarker(runtime),
-  });
+  const wasTokenRefused = useAccountState((state) => state.wasTokenRefused);
   const { email, currentPassword } = createAccountFields(t);
   const form = useForm({
     resolver: zodResolver(z.object({ email: email.schema, password: currentPassword.schema })),
     defaultValues: { email: '', password: '' },
   });
   const { submitForm, isPending, errorMessage } = useFormSubmission(form, {
-    onSubmit: (request) => signInWithPassword(runtime, request),
+    onSubmit: (request) => signIn(runtime, request),
   });
 
   return (

@@ -10,7 +10,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/routes';
 import { createAccountFields, getNextKeyProps } from '@/screens/parts/accountFields';
 import { FormScreen } from '@/screens/parts/FormScreen';
-import { signUp } from '@/workflows/account';
+import { signUp } from '@/workflows/authentication';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { isSessionOpen } from '@/domain/checkSession';
 import { isUnsent } from '@/domain/sessionUpload';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useOwnSessions } from '@/hooks/useSessions';
-import { signOutOnRequest } from '@/workflows/account';
+import { signOut } from '@/workflows/authentication';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function SignOutButton(): ReactElement {
       message: consequences.filter(Boolean).join(' '),
       confirmLabel: t('settings.signOut'),
     });
-    if (isConfirmed) await signOutOnRequest(runtime);
+    if (isConfirmed) await signOut(runtime);
   }
 
   return (

@@ -147,7 +147,7 @@ export class AppProcess {
       try {
         return await this.runIfAlive(() => this.sendRequest(call, { name, parameters, userId }));
       } catch (error) {
-        if (error instanceof ApiError && error.status === 401) credential?.onUnauthorized();
+        if (error instanceof ApiError && error.status === 401) credential?.onUnauthorized(token);
         throw error;
       }
     });
