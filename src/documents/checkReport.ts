@@ -29,8 +29,8 @@ const STYLES = `
   .badge { padding: 0.2em 0.6em; border-radius: 0.45em; font-size: 0.85em; white-space: nowrap; }
   .state { font-size: 16pt; }
   dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 7pt 14pt; margin-top: 12pt; }
-  .defect { margin-bottom: 10pt; padding: 10pt 12pt; border: 1pt solid ${colors.inputBorder}; border-radius: 8pt; break-inside: avoid; }
-  .defect > * + * { margin-top: 5pt; }
+  .defect { margin-bottom: 8pt; padding: 8pt 10pt; border: 1pt solid ${colors.inputBorder}; border-radius: 8pt; break-inside: avoid; }
+  .defect > * + * { margin-top: 4pt; }
   h3 { font-size: 11.5pt; }
   .note { white-space: pre-line; }
   img { max-width: 47%; height: 140pt; margin: 3pt 6pt 3pt 0; object-fit: contain; vertical-align: top; }
