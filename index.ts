@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -46,4 +47,6 @@ function Root(): ReactElement {
   );
 }
 
+// The app hides the splash screen once it has a screen to show.
+void preventAutoHideAsync();
 registerRootComponent(Root);

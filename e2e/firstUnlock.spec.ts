@@ -12,7 +12,7 @@ import { FleetPage } from './pages/fleetPage';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 
-const DRIVER_LANGUAGE: Language = 'de';
+const DRIVER_LANGUAGE: Language = 'pl';
 const MAXIMUM_MANAGER_PRESS_COUNT = 20;
 const CHECKLIST_NAME = 'Electric counterbalance truck';
 const TRUCK = { fleetNumber: 'FL-01', nfcModuleId: 'PM-FL01' };

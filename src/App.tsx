@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
@@ -30,9 +31,15 @@ interface AppProps {
 export function App({ services }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!areFontsLoaded && !fontError) return null;
+
+  function handleCrash(error: Error): void {
+    hideSplashScreen();
+    services.crashReporter.recordError(error);
+  }
+
   return (
     <I18nextProvider i18n={i18n}>
-      <ErrorBoundary onError={(error) => services.crashReporter.recordError(error)}>
+      <ErrorBoundary onError={handleCrash}>
         <ReducedMotionProvider>
           <RuntimeLoader services={services} />
         </ReducedMotionProvider>
@@ -63,6 +70,9 @@ function RunningApp(): ReactElement {
   const userId = useAccountState((state) => state.signedIn?.account.id ?? null);
   const language = useAccountState((state) => state.language);
 
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
   useEffect(() => startRuntime(runtime), [runtime]);
   useForegroundEffect(() => void synchronizeWithServer(runtime));
   useEffect(() => runtime.services.crashReporter.setUserId(userId), [runtime, userId]);

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useReducedMotion } from '@/components/ui';
 import { useAccountState } from '@/hooks/useAccount';
@@ -62,6 +62,8 @@ function AccessNavigator({
   const navigationRef = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'default';
+  // Without an animation, the stack would also turn off the iOS swipe-back gesture.
+  const gestureEnabled = Platform.OS === 'ios';
   useLiveUpdates(useLockOutToast(navigationRef));
 
   useEffect(() => {
@@ -76,7 +78,9 @@ function AccessNavigator({
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card, animation, gestureEnabled }}
+      >
         {screensByAccess[access]}
         {access !== 'signedOut' && settingsScreens}
       </Stack.Navigator>

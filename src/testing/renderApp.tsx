@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Account } from '@/api/schema';
 import { App } from '@/App';
-import { PRESS_GUARD_MS } from '@/screens/driver/parts/PressGuard';
+import { PRESS_GUARD_MS } from '@/components/shared/PressGuard';
 import type { TapOptions } from '@dev/standIns/nfc/simulatedConnection';
 import type { SimulatedTag } from '@dev/standIns/nfc/simulatedTag';
 

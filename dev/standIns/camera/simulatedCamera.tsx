@@ -22,6 +22,7 @@ interface CameraState {
   /** True while a working QrScannerView is mounted. */
   isScanning: boolean;
   captureCount: number;
+  discardCount: number;
   openSettingsCount: number;
 }
 
@@ -43,6 +44,7 @@ export function createSimulatedCamera(
     isFailing: false,
     isScanning: false,
     captureCount: 0,
+    discardCount: 0,
     openSettingsCount: 0,
   }));
   const scanListeners = new Set<(content: string) => void>();
@@ -109,6 +111,8 @@ export function createSimulatedCamera(
     async openSettings() {
       store.setState(({ openSettingsCount }) => ({ openSettingsCount: openSettingsCount + 1 }));
     },
+    discardCapture: () =>
+      store.setState(({ discardCount }) => ({ discardCount: discardCount + 1 })),
     setPermission: (permission) => store.setState({ permission }),
     setFailing: (isFailing) => store.setState({ isFailing }),
     scan(content) {

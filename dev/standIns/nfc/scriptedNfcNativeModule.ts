@@ -39,7 +39,7 @@ export class ScriptedNfcNativeModule {
   }
 
   get isReleased(): boolean {
-    return !this.state.hasRequest && !this.state.isRegistered;
+    return !this.state.hasRequest;
   }
 
   completeRequest(error: string | null, technology?: string | null): void {

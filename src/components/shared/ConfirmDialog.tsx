@@ -93,7 +93,13 @@ function ConfirmDialog({
   }, [onAnswer]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop }]}>
-      <View role="alertdialog" aria-modal aria-label={title} style={[styles.dialog, { paddingBottom }]}>
+      <View
+        role="alertdialog"
+        onAccessibilityEscape={() => onAnswer(false)}
+        aria-modal
+        aria-label={title}
+        style={[styles.dialog, { paddingBottom }]}
+      >
         <ScrollView contentContainerStyle={styles.texts} style={styles.scrollView}>
           <Text role="heading" variant="title">
             {title}

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -40,6 +41,7 @@ function CrashNotice({ onRestart }: { onRestart: () => void }): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
     <View style={[styles.screen, { paddingBottom }]}>
+      <StatusBar style="dark" />
       <ScrollView contentContainerStyle={styles.content}>
         <Logo />
         <Text role="heading" variant="title" isCentered>

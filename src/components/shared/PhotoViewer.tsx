@@ -49,7 +49,7 @@ export function PhotoViewer({
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      <View style={[styles.viewer, { paddingTop, paddingBottom }]}>
+      <View onAccessibilityEscape={onClose} style={[styles.viewer, { paddingTop, paddingBottom }]}>
         <View style={styles.bar}>
           <IconButton icon={X} variant="onGradient" label={t('common.close')} onPress={onClose} />
           {renderAction?.(index)}

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
+
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenFrameProps {
   children: ReactNode;
@@ -24,14 +26,22 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor }]}>
       {isFocused && <StatusBar style={statusBarStyle} />}
       {children}
       {!!footer && (
-        <View style={[styles.footer, hasFooterDivider && styles.divided, { paddingBottom }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          scrollEnabled={isOverflowing}
+          {...measurementProps}
+          style={[styles.footer, hasFooterDivider && styles.divided]}
+          contentContainerStyle={[styles.footerContent, { paddingBottom }]}
+        >
           {footer}
-        </View>
+        </ScrollView>
       )}
     </KeyboardAvoidingView>
   );
@@ -44,12 +54,14 @@ export function useBottomPadding(): number {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // Under large system text the footer scrolls instead of hiding the content.
   footer: {
-    gap: 10,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '60%',
     borderTopWidth: 1,
     borderTopColor: colors.transparent,
   },
+  footerContent: { gap: 10, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   divided: { borderTopColor: colors.divider },
 });

@@ -15,7 +15,8 @@ interface NoticeProps {
 }
 
 export function showToast(message: string, tone: Tone = 'success', onPress?: () => void): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  // A danger Banner announces itself.
+  if (tone !== 'danger') AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'notice',
     text1: message,
@@ -36,7 +37,7 @@ function renderNotice({
     onPress?.();
   }
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, !onPress && styles.passive]}>
       <Banner tone={tone} onPress={onPress && handlePress}>
         {text1}
       </Banner>
@@ -52,6 +53,7 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  passive: { pointerEvents: 'none' },
   toast: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,

@@ -4,8 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 
 import { heights, radii, spacing, type Tone, tones } from '@/theme';
 
@@ -36,6 +36,12 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
+  // iOS has no live regions, so an error is spoken explicitly.
+  const announcement =
+    tone === 'danger' && typeof children === 'string' ? (title ?? children) : null;
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
   const style = [styles.banner, { backgroundColor: background }];
   const content = (
     <>
@@ -54,7 +60,11 @@ export function Banner({
   );
   if (!onPress) {
     return (
-      <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={style}>
+      <View
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live={announcement ? 'off' : 'polite'}
+        style={style}
+      >
         {content}
       </View>
     );

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors, heights, radii } from '@/theme';
 
@@ -28,8 +28,11 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <Caption role="alert" aria-live="polite" color={colors.danger}>
+    <Caption role="alert" color={colors.danger}>
       {message}
     </Caption>
   );

@@ -43,7 +43,10 @@ export function Sheet({
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />
-        <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+        >
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}

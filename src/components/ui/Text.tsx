@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { colors, typography } from '@/theme';
 
@@ -21,10 +26,19 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const maximumScale = MAXIMUM_FONT_SIZE / typography[variant].fontSize;
+  // Android scales an explicit line height past that limit.
+  const isCapped = Platform.OS === 'android' && PixelRatio.getFontScale() > maximumScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SIZE / typography[variant].fontSize}
-      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={maximumScale}
+      style={[
+        typography[variant],
+        { color },
+        isCentered && { textAlign: 'center' },
+        isCapped && { lineHeight: undefined },
+        style,
+      ]}
       {...props}
     />
   );

@@ -31,6 +31,8 @@ export interface Camera {
   requestPermission(): Promise<boolean>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Deletes the temporary file of a capture, which is full size. Never throws. */
+  discardCapture(uri: string): void;
   QrScannerView: ComponentType<QrScannerViewProps>;
   PhotoCameraView: ComponentType<PhotoCameraViewProps>;
 }

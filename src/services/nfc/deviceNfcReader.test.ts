@@ -76,6 +76,7 @@ describe('connect', () => {
           () => nativeModule.completeRequest('NFCError:200'),
         ],
         ['the session times out', 'timeout', () => nativeModule.completeRequest('NFCError:201')],
+        ['the reader is busy', 'busy', () => nativeModule.completeRequest('NFCError:203')],
         ['the radio is disabled', 'disabled', () => nativeModule.completeRequest('NFCError:6')],
       ],
       default: [
@@ -238,6 +239,14 @@ describe('close', () => {
       expect(nativeModule.state.sheetErrorMessage).toBe(Platform.select({ ios: errorMessage }));
     },
   );
+
+  test('keeps reader mode on Android, so that the system does not handle the tag', async () => {
+    const connection = await connectTag();
+    await connection.close();
+    await jest.runAllTimersAsync();
+
+    expect(nativeModule.state.isRegistered).toBe(Platform.OS === 'android');
+  });
 
   test('allows a new request after the system has ended the session', async () => {
     const connection = await connectTag();

@@ -11,6 +11,11 @@ import {
   type NfcReader,
 } from './nfcReader';
 
+const READER_MODE_OPTIONS = {
+  isReaderModeEnabled: true,
+  readerModeFlags: NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_NFC_V,
+};
+
 export function createDeviceNfcReader(): NfcReader {
   // The native module refuses a request until the previous one is completely released.
   const mutex = new Mutex();
@@ -42,6 +47,11 @@ async function startReader(): Promise<void> {
   // With NFC off, Android accepts a request and never completes it.
   if (!(await NfcManager.isEnabled())) throw new NfcFailure('disabled');
   await NfcManager.start();
+  if (Platform.OS !== 'android') return;
+  // Reader mode stays on after the tap, or Android covers the app with its own screen for the tag.
+  // Restarting it discovers a tag that is already in the field.
+  await NfcManager.unregisterTagEvent();
+  await NfcManager.registerTagEvent(READER_MODE_OPTIONS);
 }
 
 async function waitForTag({ prompt, signal }: NfcConnectOptions): Promise<void> {
@@ -56,8 +66,7 @@ async function waitForTag({ prompt, signal }: NfcConnectOptions): Promise<void> 
   let isRequestPending = true;
   const request = NfcManager.requestTechnology(NfcTech.Ndef, {
     alertMessage: prompt,
-    isReaderModeEnabled: true,
-    readerModeFlags: NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_NFC_V,
+    ...READER_MODE_OPTIONS,
   }).finally(() => {
     isRequestPending = false;
   });
@@ -117,7 +126,7 @@ function createConnection(releaseReader: (errorMessage?: string) => Promise<void
     async close(errorMessage) {
       if (isClosed) return;
       isClosed = true;
-      // The release takes a second on Android. Only the next connect call has to wait for it.
+      // Only the next connect call has to wait for the release.
       void releaseReader(errorMessage);
     },
   };
@@ -130,6 +139,7 @@ function toNfcFailure(error: unknown): NfcFailure {
 
 function getFailureReason(error: unknown): NfcFailureReason {
   if (error instanceof NfcError.UserCancel) return 'cancelled';
+  if (error instanceof NfcError.SystemBusy) return 'busy';
   if (error instanceof NfcError.Timeout) return 'timeout';
   if (error instanceof NfcError.RadioDisabled) return 'disabled';
   if (error instanceof NfcError.UnsupportedFeature) return 'unsupported';

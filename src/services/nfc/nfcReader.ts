@@ -2,11 +2,7 @@
 export type TagContent = { kind: 'text'; text: string } | { kind: 'empty' } | { kind: 'other' };
 
 export type NfcFailureReason =
-  | 'unsupported'
-  | 'disabled'
-  | 'cancelled'
-  | 'timeout'
-  | 'connection_lost';
+  'unsupported' | 'disabled' | 'busy' | 'cancelled' | 'timeout' | 'connection_lost';
 
 export class NfcFailure extends Error {
   constructor(

@@ -23,6 +23,15 @@ test('Next stays disabled until a photo is confirmed', async () => {
   expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
 });
 
+test('deletes the full-size capture of a retaken and of a confirmed photo', async () => {
+  const { camera } = await openCamera();
+
+  await pressButtons('Take photo', 'Retake');
+  await addPhoto();
+
+  expect(camera.store.getState().discardCount).toBe(2);
+});
+
 test('switches the torch on', async () => {
   await openCamera();
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChecklistSnapshot, SnapshotQuestion } from '@/api/schema';
 import { useConfirm } from '@/components/shared/ConfirmDialog';
+import { PressGuard } from '@/components/shared/PressGuard';
 import { Screen } from '@/components/shared/Screen';
 import { useAnnouncement } from '@/components/shared/useAnnouncement';
 import { Banner, Button, Input, Text } from '@/components/ui';
@@ -21,7 +22,6 @@ import { addDefectPhoto, removeDefectPhoto } from '@/workflows/checkProgress';
 import { DefectPhotos } from './DefectPhotos';
 import { PhotoCamera } from './PhotoCamera';
 import { useDefectNote } from './useDefectNote';
-import { PressGuard } from '../parts/PressGuard';
 import { CameraProblem, CameraRecoveryButton, isCameraUnavailable } from '../parts/Viewfinder';
 
 interface DefectPhotoPageProps {
@@ -48,7 +48,7 @@ export function DefectPhotoPage({
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
   const confirmation = useMutation({
     mutationFn: (uri: string) => addDefectPhoto(runtime, session.id, question, uri),
-    onSuccess: () => setCapturedUri(null),
+    onSuccess: (_result, uri) => discardCapture(uri),
     onError: showError,
   });
   useAnnouncement(t('driver.photo.title'));
@@ -59,6 +59,11 @@ export function DefectPhotoPage({
   const isRunning = session.state === 'in_progress';
   const needsPhoto = isRunning && photos.length === 0;
   const hasCameraProblem = isCameraUnavailable(access) && !capturedUri;
+
+  function discardCapture(uri: string): void {
+    setCapturedUri(null);
+    runtime.services.camera.discardCapture(uri);
+  }
 
   function finishReport(isPhotoUnavailable: boolean): void {
     saveNote().then(() => onFinish(isPhotoUnavailable), showError);
@@ -82,7 +87,7 @@ export function DefectPhotoPage({
         variant="outline"
         label={t('driver.photo.retake')}
         isDisabled={confirmation.isPending}
-        onPress={() => setCapturedUri(null)}
+        onPress={() => discardCapture(capturedUri)}
         style={styles.choice}
       />
       <Button

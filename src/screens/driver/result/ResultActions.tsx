@@ -7,6 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PressGuard } from '@/components/shared/PressGuard';
 import { showToast } from '@/components/shared/toast';
 import { Banner, Button } from '@/components/ui';
 import type { CheckSession } from '@/domain/checkSession';
@@ -16,8 +17,6 @@ import type { TruckTap } from '@/hooks/useTruckTap';
 import type { Navigation } from '@/navigation/routes';
 import { refreshLockOut } from '@/workflows/interlock';
 import type { TapFailureReason } from '@/workflows/moduleTap';
-
-import { PressGuard } from '../parts/PressGuard';
 
 interface ResultActionsProps {
   session: CheckSession;

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +24,7 @@ export function CheckRunnerScreen({
   const runtime = useRuntime();
   const confirmAction = useConfirm();
   const showError = useErrorToast();
+  const isFocused = useIsFocused();
   const { sessionId } = route.params;
   const session = useSession(sessionId);
   const snapshot = useSessionSnapshot(session);
@@ -41,11 +42,12 @@ export function CheckRunnerScreen({
   });
 
   useEffect(() => {
-    if (state === 'in_progress') return;
+    // `replace` acts on the top screen, which a checklist link may have opened over the check.
+    if (state === 'in_progress' || !isFocused) return;
     if (!state || endReason === 'cancelled') return navigation.popToTop();
     playHaptic(state === 'passed' ? 'success' : 'failure');
     navigation.replace('Result', { sessionId, shouldLock: endReason === 'shutdown' });
-  }, [navigation, sessionId, state, endReason]);
+  }, [navigation, sessionId, state, endReason, isFocused]);
 
   useEffect(() => {
     // The stored checklist is unreadable, so the check cannot go on.

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AnswerValue, SnapshotQuestion } from '@/api/schema';
 import { useConfirm } from '@/components/shared/ConfirmDialog';
+import { PressGuard } from '@/components/shared/PressGuard';
 import { ScrollScreen } from '@/components/shared/Screen';
 import { Badge, Button, Chip } from '@/components/ui';
 import { getQuestionPhotos } from '@/domain/checkSession';
@@ -16,7 +17,6 @@ import { spacing } from '@/theme';
 import { AnswerButtons } from './AnswerButtons';
 import { QuestionPrompt } from './QuestionPrompt';
 import { RunnerHeader, type RunnerPageProps } from './RunnerHeader';
-import { PressGuard } from '../parts/PressGuard';
 import { StaleTruckBanner } from '../parts/StaleTruckBanner';
 
 export function QuestionPage({

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SnapshotQuestion } from '@/api/schema';
+import { PressGuard } from '@/components/shared/PressGuard';
 import { ScrollScreen } from '@/components/shared/Screen';
 import { useAnnouncement } from '@/components/shared/useAnnouncement';
 import {
@@ -29,7 +30,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme';
 
 import { RunnerHeader, type RunnerPageProps } from './RunnerHeader';
-import { PressGuard } from '../parts/PressGuard';
 
 export function ReviewPage(props: RunnerPageProps): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PressGuard } from '@/components/shared/PressGuard';
 import { QueryContent } from '@/components/shared/QueryContent';
 import { Screen } from '@/components/shared/Screen';
 import { StateMessage } from '@/components/shared/StateMessage';
@@ -11,7 +12,6 @@ import { Banner, Button } from '@/components/ui';
 import type { LockOutEffect } from '@/domain/defectResolution';
 import { useDefect } from '@/hooks/useDefects';
 import type { ScreenProps } from '@/navigation/routes';
-import { PressGuard } from '@/screens/driver/parts/PressGuard';
 
 import { ResolutionForm } from './ResolutionForm';
 import { ResolutionNote } from './ResolutionNote';
