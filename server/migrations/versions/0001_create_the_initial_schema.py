@@ -213,6 +213,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_check_sessions_driver_id_state_finished_at_id"),
+        "check_sessions",
+        ["driver_id", "state", "finished_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_check_sessions_truck_id_driver_id_finished_at_id"),
+        "check_sessions",
+        ["truck_id", "driver_id", "finished_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_check_sessions_truck_id_driver_id_state_finished_at_id"),
+        "check_sessions",
+        ["truck_id", "driver_id", "state", "finished_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_check_sessions_org_id_finished_at_id"),
         "check_sessions",
         ["org_id", "finished_at", "id"],
@@ -392,6 +410,16 @@ def downgrade() -> None:
         op.f("ix_check_sessions_org_id_state_finished_at_id"), table_name="check_sessions"
     )
     op.drop_index(op.f("ix_check_sessions_org_id_finished_at_id"), table_name="check_sessions")
+    op.drop_index(
+        op.f("ix_check_sessions_truck_id_driver_id_state_finished_at_id"),
+        table_name="check_sessions",
+    )
+    op.drop_index(
+        op.f("ix_check_sessions_truck_id_driver_id_finished_at_id"), table_name="check_sessions"
+    )
+    op.drop_index(
+        op.f("ix_check_sessions_driver_id_state_finished_at_id"), table_name="check_sessions"
+    )
     op.drop_index(op.f("ix_check_sessions_driver_id_finished_at_id"), table_name="check_sessions")
     op.drop_table("check_sessions")
     op.drop_index(

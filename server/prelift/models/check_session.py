@@ -17,12 +17,15 @@ class CheckSessionRow(ScopedRow, table=True):
             ["checklist_id", "version"],
             ["checklist_snapshots.checklist_id", "checklist_snapshots.version"],
         ),
-        # Each history filter has an index that ends in the pagination key.
+        # Each combination of history filters has an index that ends in the pagination key.
         Index(None, "org_id", "finished_at", "id"),
         Index(None, "org_id", "state", "finished_at", "id"),
         Index(None, "truck_id", "finished_at", "id"),
         Index(None, "truck_id", "state", "finished_at", "id"),
         Index(None, "driver_id", "finished_at", "id"),
+        Index(None, "driver_id", "state", "finished_at", "id"),
+        Index(None, "truck_id", "driver_id", "finished_at", "id"),
+        Index(None, "truck_id", "driver_id", "state", "finished_at", "id"),
     )
 
     truck_id: UUID
