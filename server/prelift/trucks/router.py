@@ -1,13 +1,13 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
 
 from prelift.auth.dependencies import CurrentManager, CurrentMember
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.live.publishing import publish_to_members
 from prelift.live.schemas import TRUCKS_CHANGED
-from prelift.trucks import overview, queries, service
+from prelift.trucks import fleet, overview, queries, service
 from prelift.trucks.schemas import (
     ChecklistAssignment,
     NfcModuleId,
@@ -21,10 +21,11 @@ from prelift.trucks.schemas import (
 router = APIRouter(prefix="/trucks", tags=["trucks"])
 
 
-@router.get("")
-async def list_trucks(member: CurrentMember, database: Database) -> TruckList:
+@router.get("", response_model=TruckList)
+async def list_trucks(member: CurrentMember, database: Database) -> Response:
     """List the trucks that are not deleted, in natural order of their fleet numbers."""
-    return TruckList(items=await queries.list_trucks(database, member.org_id))
+    content = await fleet.load_fleet_json(database, member.org_id)
+    return Response(content, media_type="application/json")
 
 
 @router.post("", status_code=201)
