@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -62,10 +63,15 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings.photo_directory.mkdir(parents=True, exist_ok=True)
     engine = create_database_engine(settings.database_url, STATEMENT_TIMEOUT_SECONDS)
     app.state.session_factory = create_session_factory(engine)
+    app.state.autocommit_session_factory = create_session_factory(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
     app.state.live_hub = LiveHub()
     listener = asyncio.create_task(run_listener(settings.database_url, app.state.live_hub))
     app.state.scheduler = create_scheduler(app.state.session_factory, settings)
     app.state.scheduler.start()
+    # Long lists trigger full collections, which would otherwise scan every imported module.
+    gc.freeze()
     try:
         yield
     finally:

@@ -76,7 +76,8 @@ async def authenticate_token(database: AsyncSession, token: str, jwt_secret: Sec
         raise UnauthenticatedError("The bearer token is invalid") from None
 
     now = get_current_time()
-    row = (await database.exec(_SELECT_IDENTITY, params={"token_id": token_id, "now": now})).first()
+    connection = await database.connection()
+    row = (await connection.execute(_SELECT_IDENTITY, {"token_id": token_id, "now": now})).first()
     if row is None:
         raise UnauthenticatedError("The bearer token is expired or revoked")
     user_id, expires_at, org_id, role, active, time_zone = row

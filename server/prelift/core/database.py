@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
 from contextlib import contextmanager
+from functools import cache
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
@@ -10,13 +11,19 @@ from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+# A reused statement keeps its cache key.
+_build_insert = cache(insert)
+
 
 def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
 
 
 async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory() as database:
+    # Under READ COMMITTED a transaction gives reads no common snapshot, and costs two round trips.
+    state = request.app.state
+    factory = state.autocommit_session_factory if request.method == "GET" else state.session_factory
+    async with factory() as database:
         yield database
 
 
@@ -30,7 +37,7 @@ async def insert_rows(
     """Insert `rows` with one executemany, without the cost of ORM instances."""
     if rows:
         connection = await database.connection()
-        await connection.execute(insert(table), rows)
+        await connection.execute(_build_insert(table), rows)
 
 
 @contextmanager
