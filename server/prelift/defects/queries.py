@@ -105,7 +105,7 @@ async def describe_defects(
         summary = _build_summary(record, member.time_zone)
         own_report = _build_report(record, attachments, member.time_zone)
         return Defect(
-            **(dict(summary) | dict(own_report)),
+            **(vars(summary) | vars(own_report)),
             org_id=defect.org_id,
             truck_id=truck.id,
             truck=TruckSummary.model_validate(truck),
@@ -125,27 +125,25 @@ async def _load_related_records(
     database: AsyncSession, records: Sequence[DefectRecord]
 ) -> list[DefectRecord]:
     """Load the newest open reports of each truck and question that is open in `records`."""
-    group_keys = {
-        (record.defect.truck_id, record.defect.question_id)
-        for record in records
-        if record.defect.status is DefectStatus.OPEN
-    }
-    if not group_keys:
+    open_ids = [record.defect.id for record in records if record.defect.status is DefectStatus.OPEN]
+    if not open_ids:
         return []
 
     group_columns = (col(DefectRow.truck_id), col(DefectRow.question_id))
+    group_keys = select(*group_columns).where(col(DefectRow.id).in_(open_ids)).correlate(None)
+    group_size = func.count().over(partition_by=group_columns)
     row_number = func.row_number().over(
         partition_by=group_columns, order_by=col(DefectRow.reported_at).desc()
     )
     ranked = (
-        select(col(DefectRow.id), row_number.label("row_number"))
+        select(col(DefectRow.id), row_number.label("row_number"), group_size.label("group_size"))
         .where(IS_OPEN_DEFECT, tuple_(*group_columns).in_(group_keys))
         .subquery()
     )
     rows = await database.exec(
         SELECT_DEFECT_RECORDS.join(ranked, ranked.c.id == DefectRow.id)
-        # One more than the limit, since a defect is not related to itself.
-        .where(ranked.c.row_number <= MAX_RELATED_DEFECTS + 1)
+        # A defect is not related to itself, which adds one to both bounds.
+        .where(ranked.c.group_size > 1, ranked.c.row_number <= MAX_RELATED_DEFECTS + 1)
         .order_by(ranked.c.row_number)
     )
     return [DefectRecord(*row) for row in rows]

@@ -31,7 +31,7 @@ async def list_truck_overviews(database: AsyncSession, member: MemberContext) ->
         lockout_count = len(lockouts[truck.nfc_module_id])
         items.append(
             TruckOverview(
-                **dict(truck),
+                **vars(truck),
                 last_check=last_check,
                 checked_today=bool(last_check and last_check.finished_at_local.date() == today),
                 open_defect_count=photo_defect_counts.get(truck.id, 0) + lockout_count,
