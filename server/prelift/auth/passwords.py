@@ -1,9 +1,12 @@
 from anyio import CapacityLimiter, to_thread
 from passlib.context import CryptContext
 
-_context = CryptContext(schemes=["argon2"])
+# OWASP's Argon2id parameters. The default of 64 MiB a run starves uploads at a shift's start.
+_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
 
-# Each argon2 run takes a core and 64 MiB, and a whole shift signs in at once.
+# Each argon2 run takes a core and 19 MiB, and a whole shift signs in at once.
 _limiter = CapacityLimiter(2)
 
 

@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from anyio import CapacityLimiter, to_thread
+from anyio import to_thread
 from PIL import Image, ImageOps
 
 from prelift.core.errors import ApiError, ErrorCode
@@ -12,9 +12,6 @@ MAX_SCAN_COUNT = 500
 THUMBNAIL_SIZE = (320, 320)
 
 _START_OF_SCAN = b"\xff\xda"
-
-# Bounds the memory that decoded images take during a burst of uploads.
-_limiter = CapacityLimiter(2)
 
 
 class InvalidPhotoError(ApiError):
@@ -30,7 +27,7 @@ async def create_thumbnail(content: bytes) -> bytes:
             413, ErrorCode.PAYLOAD_TOO_LARGE, f"file exceeds {MAX_PHOTO_BYTES} bytes", ["file"]
         )
     try:
-        return await to_thread.run_sync(_resize_jpeg, content, limiter=_limiter)
+        return await to_thread.run_sync(_resize_jpeg, content)
     # Pillow has no common base class for the errors that corrupt data and metadata cause.
     except Exception as error:
         raise InvalidPhotoError from error

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from anyio import CapacityLimiter
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,6 +15,9 @@ from prelift.models import CheckSessionRow, PhotoRow
 from prelift.photos import storage
 from prelift.photos.images import create_thumbnail
 from prelift.photos.schemas import PhotoSize, PhotoUpload
+
+# Bounds the memory that files, decoded images and their threads take during a burst of uploads.
+_limiter = CapacityLimiter(2)
 
 
 async def store_photo(
@@ -35,9 +39,10 @@ async def store_photo(
     # Decoding and writing must not hold a pooled connection.
     await database.close()
 
-    content = await upload.file.read()
-    contents = {PhotoSize.FULL: content, PhotoSize.THUMBNAIL: await create_thumbnail(content)}
-    storage_key = await storage.write_photo(settings.photo_directory, contents)
+    async with _limiter:
+        content = await upload.file.read()
+        contents = {PhotoSize.FULL: content, PhotoSize.THUMBNAIL: await create_thumbnail(content)}
+        storage_key = await storage.write_photo(settings.photo_directory, contents)
     result = await database.exec(
         update(PhotoRow)
         .where(col(PhotoRow.id) == upload.photo_id, col(PhotoRow.storage_key).is_(None))
