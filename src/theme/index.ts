@@ -32,7 +32,7 @@ export const colors = {
 
 /** Green, red and amber only ever mean a status, and always come with an icon or a word. */
 export const tones = {
-  neutral: { foreground: '#374151', background: colors.surfaceVariant },
+  neutral: { foreground: '#374151', background: '#edeff3' },
   info: { foreground: '#1e40af', background: colors.primary100 },
   success: { foreground: '#166534', background: '#dcfce7' },
   warning: { foreground: '#92400e', background: '#fef3c7' },
@@ -61,13 +61,21 @@ export const radii = {
   full: 999,
 } as const;
 
-export const heights = { target: 48, input: 52, button: 56, mainAction: 72, answer: 132 } as const;
+export const heights = {
+  target: 48,
+  input: 52,
+  button: 56,
+  mainAction: 72,
+  answer: 132,
+  compactAnswer: 96,
+} as const;
 
 export const shadows = {
   card: '0 1px 3px rgba(15, 23, 42, 0.08), 0 0 0 1px rgba(15, 23, 42, 0.04)',
   raised: '0 6px 14px rgba(15, 23, 42, 0.16)',
   primary: '0 6px 14px rgba(29, 78, 216, 0.24)',
   focus: `0 0 0 3px ${colors.primary100}`,
+  invalidFocus: `0 0 0 3px ${tones.danger.background}`,
 } as const;
 
 export const fonts = {

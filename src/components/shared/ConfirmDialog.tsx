@@ -22,6 +22,7 @@ import { Button, Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 import { useBottomPadding } from './ScreenFrame';
+import { hideToast } from './toast';
 
 interface ConfirmOptions {
   title: string;
@@ -52,6 +53,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
   const confirmAction = useCallback<ConfirmAction>((options) => {
     Keyboard.dismiss();
+    hideToast();
     AccessibilityInfo.announceForAccessibility(options.title);
     return new Promise((resolve) => {
       setDialog({

@@ -4,10 +4,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NetworkError } from '@/api/apiError';
+import { ApiError, NetworkError } from '@/api/apiError';
 import { Banner, Button } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/errorMessage';
 
+import { NotFoundMessage } from './NotFoundMessage';
 import { StateMessage } from './StateMessage';
 
 interface ErrorStateProps {
@@ -18,6 +19,7 @@ interface ErrorStateProps {
 /** Replaces content that could not be loaded. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  if (error instanceof ApiError && error.code === 'not_found') return <NotFoundMessage />;
   const isOffline = error instanceof NetworkError;
   return (
     <StateMessage

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { Gradient } from '@/components/ui';
 import { gradients, radii, spacing, type Tone } from '@/theme';
 
 import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { useIsScrolled } from './useIsScrolled';
 import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';
 
@@ -13,6 +14,8 @@ const CARD_OVERLAP = spacing.xxl;
 
 interface HeroScreenProps {
   hero: ReactNode;
+  /** A new value scrolls the hero back into view. */
+  heroKey?: string;
   tone?: Tone;
   /** The first child overlaps the gradient, so it should be a card. */
   children: ReactNode;
@@ -23,23 +26,28 @@ interface HeroScreenProps {
 /** A gradient header with cards that overlap it. */
 export function HeroScreen({
   hero,
+  heroKey,
   tone = 'info',
   children,
   footer,
   onRefresh,
 }: HeroScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, scrollProps } = useIsScrolled();
   const { isOverflowing, measurementProps } = useScrollOverflow();
   const refreshControl = usePullToRefresh(onRefresh, top);
   const bottomPadding = useBottomPadding();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [heroKey]);
   return (
     <ScreenFrame footer={footer} hasFooterDivider={isOverflowing} statusBarStyle="light">
       <ScrollView
         {...measurementProps}
+        {...scrollProps}
+        ref={scrollViewRef}
         refreshControl={refreshControl}
-        scrollEventThrottle={32}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
       >
         <Gradient tone={tone} style={[styles.hero, { paddingTop: top + spacing.md }]}>
           {hero}

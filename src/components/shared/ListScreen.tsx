@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { StaleDataBanner } from './ErrorState';
 import { ListCell } from './ListCell';
 import { QueryContent, type QueryState } from './QueryContent';
-import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { HeaderFrame, ScreenFrame, useBottomPadding } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -35,9 +35,9 @@ export function ListScreen<Item>({
   const contentStyle = { paddingTop: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom };
   return (
     <ScreenFrame footer={footer} hasFooterDivider>
-      <View style={styles.header}>
+      <HeaderFrame hasDivider>
         <ScreenHeader {...headerProps} />
-      </View>
+      </HeaderFrame>
       {list.data?.length ? (
         <FlashList
           refreshControl={refreshControl}
@@ -74,7 +74,6 @@ function RowGap(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   banner: { marginBottom: spacing.md },
   placeholder: { flexGrow: 1, gap: spacing.md },
   gap: { height: spacing.md },

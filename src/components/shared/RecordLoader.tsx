@@ -1,13 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
-
+import { NotFoundMessage } from './NotFoundMessage';
 import { QueryContent, type QueryState } from './QueryContent';
 import { Screen } from './Screen';
-import { StateMessage } from './StateMessage';
 
 interface RecordLoaderProps<Item> {
   /** The screen's title until the record is available. */
@@ -25,8 +20,6 @@ export function RecordLoader<Item extends { id: string }>({
   recordId,
   children,
 }: RecordLoaderProps<Item>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const listedRecord = query.data?.find(({ id }) => id === recordId);
   // The record is retained after its deletion, so that an open form keeps its input.
   const [record, setRecord] = useState(listedRecord);
@@ -35,22 +28,7 @@ export function RecordLoader<Item extends { id: string }>({
   if (record?.id === recordId) return children(record);
   return (
     <Screen title={title} variant="cards" onRefresh={query.refetch}>
-      <QueryContent query={query}>
-        {() => (
-          <StateMessage
-            icon={SearchX}
-            tone="neutral"
-            title={t('catalogue.notFound')}
-            message={t('errors.not_found')}
-          >
-            <Button
-              label={t('common.close')}
-              variant="outline"
-              onPress={() => navigation.goBack()}
-            />
-          </StateMessage>
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{() => <NotFoundMessage />}</QueryContent>
     </Screen>
   );
 }

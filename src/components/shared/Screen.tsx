@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/theme';
 
-import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { HeaderFrame, ScreenFrame, useBottomPadding } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useIsScrolled } from './useIsScrolled';
 import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
@@ -48,6 +49,7 @@ export function ScrollScreen({
 }: ScrollScreenProps & { header: ReactNode; contentKey?: string }): ReactElement {
   const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const { isOverflowing, measurementProps } = useScrollOverflow();
+  const { isScrolled, scrollProps } = useIsScrolled(contentKey);
   const refreshControl = usePullToRefresh(onRefresh);
   const bottomPadding = useBottomPadding();
   return (
@@ -56,10 +58,11 @@ export function ScrollScreen({
       hasFooterDivider={isOverflowing}
       backgroundColor={variant === 'plain' ? colors.surface : colors.background}
     >
-      {header}
+      <HeaderFrame hasDivider={variant === 'cards' || isScrolled}>{header}</HeaderFrame>
       <ScrollView
         key={contentKey}
         {...measurementProps}
+        {...scrollProps}
         ref={scrollViewRef}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -68,7 +71,11 @@ export function ScrollScreen({
         <View
           ref={contentRef}
           collapsable={false}
-          style={[styles.content, { paddingBottom: footer ? spacing.md : bottomPadding }]}
+          style={[
+            styles.content,
+            variant === 'cards' && styles.cards,
+            { paddingBottom: footer ? spacing.md : bottomPadding },
+          ]}
         >
           {children}
         </View>
@@ -80,4 +87,5 @@ export function ScrollScreen({
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  cards: { paddingTop: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
@@ -47,6 +47,15 @@ export function ScreenFrame({
   );
 }
 
+interface HeaderFrameProps {
+  hasDivider: boolean;
+  children: ReactNode;
+}
+
+export function HeaderFrame({ hasDivider, children }: HeaderFrameProps): ReactElement {
+  return <View style={[styles.header, hasDivider && styles.divided]}>{children}</View>;
+}
+
 /** The space that keeps content clear of the home bar. */
 export function useBottomPadding(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.lg);
@@ -54,14 +63,15 @@ export function useBottomPadding(): number {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  header: { borderBottomWidth: 1, borderColor: colors.transparent },
   // Under large system text the footer scrolls instead of hiding the content.
   footer: {
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: '60%',
     borderTopWidth: 1,
-    borderTopColor: colors.transparent,
+    borderColor: colors.transparent,
   },
   footerContent: { gap: 10, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
-  divided: { borderTopColor: colors.divider },
+  divided: { borderColor: colors.divider },
 });

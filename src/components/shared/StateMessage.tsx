@@ -39,7 +39,7 @@ export function StateMessage({
           {message}
         </Text>
       </View>
-      {children}
+      {!!children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
   },
   compact: { gap: spacing.md, paddingVertical: spacing.sm, paddingHorizontal: 0 },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
+  actions: { minWidth: 200, maxWidth: '100%', marginTop: spacing.xs },
 });

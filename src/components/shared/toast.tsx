@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui';
-import { radii, shadows, spacing, type Tone } from '@/theme';
+import { heights, radii, shadows, spacing, type Tone, tones } from '@/theme';
 
 const VISIBILITY_MS = 3500;
 const PRESSABLE_VISIBILITY_MS = 8000;
+/** Covers a two-line title completely. */
+const TOAST_HEIGHT = heights.button + spacing.sm;
 
 interface NoticeProps {
   tone: Tone;
@@ -25,6 +27,10 @@ export function showToast(message: string, tone: Tone = 'success', onPress?: () 
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function renderNotice({
   text1,
   isVisible,
@@ -33,11 +39,17 @@ function renderNotice({
   // A hidden toast stays mounted off screen, where a screen reader would still find it.
   if (!isVisible) return null;
   function handlePress(): void {
-    Toast.hide();
+    hideToast();
     onPress?.();
   }
   return (
-    <View style={[styles.toast, !onPress && styles.passive]}>
+    <View
+      style={[
+        styles.toast,
+        { backgroundColor: tones[tone].background },
+        onPress ? styles.pressable : styles.passive,
+      ]}
+    >
       <Banner tone={tone} onPress={onPress && handlePress}>
         {text1}
       </Banner>
@@ -54,7 +66,11 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
+  // Below the title bar, so that it does not take a press meant for Back or Settings.
+  pressable: { marginTop: TOAST_HEIGHT + spacing.sm },
   toast: {
+    justifyContent: 'center',
+    minHeight: TOAST_HEIGHT,
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
     borderRadius: radii.input,

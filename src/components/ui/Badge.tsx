@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps): Reac
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
-      {Icon && <Icon size={14} color={foreground} strokeWidth={2.4} />}
+      {Icon && <Icon size={14} color={foreground} strokeWidth={2.4} style={styles.icon} />}
       <Text variant="badge" color={foreground} style={styles.label}>
         {label}
       </Text>
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.badge,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -25,6 +25,8 @@ interface BannerProps {
   title?: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** Truncates the message. */
+  numberOfLines?: number;
   onPress?: () => void;
 }
 
@@ -33,6 +35,7 @@ export function Banner({
   title,
   tone = 'info',
   icon: Icon = defaultIcons[tone],
+  numberOfLines,
   onPress,
 }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
@@ -52,7 +55,11 @@ export function Banner({
             {title}
           </Text>
         )}
-        <Text variant={title ? 'caption' : 'notice'} color={foreground}>
+        <Text
+          variant={title ? 'caption' : 'notice'}
+          color={foreground}
+          numberOfLines={numberOfLines}
+        >
           {children}
         </Text>
       </View>

@@ -37,7 +37,7 @@ export function Input({
         style={[
           fieldBoxStyles.box,
           props.multiline && styles.multilineBox,
-          isFocused && styles.focused,
+          isFocused && (error ? styles.focusedInvalid : styles.focused),
           !!error && fieldBoxStyles.invalid,
         ]}
       >
@@ -76,6 +76,7 @@ export function Input({
 
 const styles = StyleSheet.create({
   focused: { borderColor: colors.primary600, boxShadow: shadows.focus },
+  focusedInvalid: { boxShadow: shadows.invalidFocus },
   // No lineHeight: on iOS it moves single-line text off centre.
   input: {
     paddingHorizontal: 14,

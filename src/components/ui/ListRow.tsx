@@ -9,6 +9,9 @@ import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Caption, Text } from './Text';
 
+/** A longer title takes the row's whole width, which moves the badge below it. */
+const MAXIMUM_SHORT_TITLE_LENGTH = 12;
+
 interface RowContentProps {
   title: string;
   subtitle?: string;
@@ -38,7 +41,7 @@ export function RowContent({
     <View style={styles.content}>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, title.length > MAXIMUM_SHORT_TITLE_LENGTH && styles.wide]}>
           <Text variant="bodyStrong">{title}</Text>
           {!!subtitle && <Caption>{subtitle}</Caption>}
           {!!children && <View style={styles.details}>{children}</View>}
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  wide: { flexBasis: '100%' },
   details: { marginTop: 6 },
   row: {
     justifyContent: 'center',

@@ -38,7 +38,11 @@ export function SelectField<Value extends string | null>({
           pressed && styles.pressed,
         ]}
       >
-        <Text color={selectedOption ? colors.text : colors.textPlaceholder} style={styles.value}>
+        <Text
+          color={selectedOption ? colors.text : colors.textPlaceholder}
+          numberOfLines={2}
+          style={styles.value}
+        >
           {text}
         </Text>
         <ChevronDown size={20} color={colors.text} />

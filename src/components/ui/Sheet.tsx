@@ -48,7 +48,7 @@ export function Sheet({
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

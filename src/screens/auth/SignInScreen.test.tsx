@@ -23,7 +23,7 @@ describe('sign-in', () => {
 
     await submitSignIn(device.driver);
 
-    expect(screen.getByText(/server cannot be reached/)).toBeVisible();
+    expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
   });
 
   test('a user signed out by a 401 is told why', async () => {

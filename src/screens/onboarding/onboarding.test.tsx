@@ -43,7 +43,7 @@ test('creating an organisation offline keeps the input', async () => {
 
   await submitForm({ 'Company or site name': 'North Depot' }, 'Create organisation');
 
-  expect(screen.getByText(/server cannot be reached/)).toBeVisible();
+  expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
   expect(screen.getByDisplayValue('North Depot')).toBeVisible();
 });
 

@@ -140,7 +140,7 @@ describe('defect mail', () => {
     await selectAllDefects();
 
     expect(screen.getByText('Lock-outs only')).toBeVisible();
-    expect(screen.getByText(/server cannot be reached/)).toBeOnTheScreen();
+    expect(screen.getByText(/Prelift cannot be reached/)).toBeOnTheScreen();
   });
 
   test('a server without mail offers no preference', async () => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StateMessage } from '@/components/shared/StateMessage';
 import { Button, IconButton } from '@/components/ui';
+import type { ButtonProps } from '@/components/ui/Button';
 import type { CameraAccess } from '@/hooks/useCameraAccess';
 import { colors, radii } from '@/theme';
 
@@ -48,12 +49,15 @@ export function CameraProblem({ access }: { access: CameraAccess }): ReactElemen
   );
 }
 
-export function CameraRecoveryButton({ access }: { access: CameraAccess }): ReactElement {
+export function CameraRecoveryButton({
+  access,
+  size,
+}: { access: CameraAccess } & Pick<ButtonProps, 'size'>): ReactElement {
   const { t } = useTranslation();
   return access.status === 'denied' ? (
-    <Button label={t('driver.camera.openSettings')} onPress={access.openSettings} />
+    <Button size={size} label={t('driver.camera.openSettings')} onPress={access.openSettings} />
   ) : (
-    <Button label={t('common.retry')} onPress={access.retryCamera} />
+    <Button size={size} label={t('common.retry')} onPress={access.retryCamera} />
   );
 }
 

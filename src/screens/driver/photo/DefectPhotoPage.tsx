@@ -24,6 +24,9 @@ import { PhotoCamera } from './PhotoCamera';
 import { useDefectNote } from './useDefectNote';
 import { CameraProblem, CameraRecoveryButton, isCameraUnavailable } from '../parts/Viewfinder';
 
+/** More lines would push the shutter off a short phone's screen. */
+const MAXIMUM_QUESTION_LINE_COUNT = 4;
+
 interface DefectPhotoPageProps {
   session: CheckSession;
   snapshot: ChecklistSnapshot;
@@ -119,7 +122,7 @@ export function DefectPhotoPage({
 
   return (
     <Screen title={t('driver.photo.title')} onBack={onBack} footer={footer}>
-      <Banner tone="warning">
+      <Banner tone="warning" numberOfLines={MAXIMUM_QUESTION_LINE_COUNT}>
         {text}{' '}
         <Text variant="notice" color={tones.warning.foreground} style={styles.answer}>
           {answerValue && t(`common.${answerValue}`)}

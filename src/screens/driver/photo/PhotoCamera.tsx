@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Photo } from '@/components/shared/PhotoThumbnail';
-import { Text } from '@/components/ui';
+import { IconTile, Text } from '@/components/ui';
 import { MAXIMUM_PHOTO_COUNT } from '@/domain/defectReport';
 import type { CameraAccess } from '@/hooks/useCameraAccess';
 import { useServices } from '@/hooks/useRuntime';
@@ -26,11 +27,12 @@ export function PhotoCamera(props: PhotoCameraProps): ReactElement {
   const isFocused = useIsFocused();
   if (props.photoCount >= MAXIMUM_PHOTO_COUNT) {
     return (
-      <Viewfinder>
-        <Text variant="bodyStrong" color={colors.textInverse} isCentered style={styles.limit}>
+      <View style={styles.limit}>
+        <IconTile icon={Images} size="lg" />
+        <Text variant="bodyStrong" isCentered>
           {t('driver.photo.limitReached', { total: MAXIMUM_PHOTO_COUNT })}
         </Text>
-      </Viewfinder>
+      </View>
     );
   }
   return (
@@ -105,7 +107,15 @@ function LiveCamera({
 }
 
 const styles = StyleSheet.create({
-  limit: { margin: 'auto', padding: spacing.xl },
+  limit: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.answer,
+    backgroundColor: colors.primary50,
+  },
   preview: { backgroundColor: colors.viewfinder },
   controls: {
     position: 'absolute',

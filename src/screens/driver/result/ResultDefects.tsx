@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { SnapshotQuestion } from '@/api/schema';
-import { Badge, Button, Card, RowContent, SectionHeading } from '@/components/ui';
+import { Badge, Button, Caption, Card, RowContent, SectionHeading } from '@/components/ui';
 import { type CheckSession, getQuestionPhotos } from '@/domain/checkSession';
 import { canAddPhoto, hasDefect } from '@/domain/defectReport';
 import { getQuestionText } from '@/domain/questionText';
 import { useResultStatus, useSessionSnapshot } from '@/hooks/useSessions';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Navigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 import { DefectPhotos } from '../photo/DefectPhotos';
 
@@ -78,9 +79,9 @@ function DefectCard({ session, question, text }: DefectCardProps): ReactElement 
     <Card>
       <RowContent
         title={text}
-        subtitle={answer?.note}
         trailing={answer && <Badge tone={tone} label={t(`common.${answer.value}`)} />}
       />
+      {!!answer?.note && <Caption style={styles.note}>{answer.note}</Caption>}
       {(photos.length > 0 || isEditable) && (
         <DefectPhotos photos={photos} caption={text}>
           {isEditable && (
@@ -104,5 +105,6 @@ function DefectCard({ session, question, text }: DefectCardProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  note: { marginTop: -spacing.sm },
   addButton: { flexGrow: 1, flexBasis: 170, minHeight: 64 },
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { showToast } from '@/components/shared/toast';
 import {
   addPhoto,
   openCheckRunner,
@@ -24,6 +25,17 @@ async function openPassedResult() {
   await submitCleanCheck();
   return device;
 }
+
+test('a result hides an earlier toast', async () => {
+  await openCheckRunner();
+  await pressButtons('YES', 'NO', 'YES');
+  act(() => showToast('The checklist is ready.'));
+  expect(screen.getByText('The checklist is ready.')).toBeOnTheScreen();
+
+  await pressButton('Submit check');
+
+  expect(screen.queryByText('The checklist is ready.')).toBeNull();
+});
 
 describe('after a pass', () => {
   test('counts down the time left to unlock', async () => {

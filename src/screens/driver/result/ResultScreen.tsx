@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroScreen } from '@/components/shared/HeroScreen';
+import { hideToast } from '@/components/shared/toast';
 import type { CheckSession } from '@/domain/checkSession';
 import { needsLock } from '@/domain/resultStatus';
 import { useMountEffect } from '@/hooks/useMountEffect';
@@ -44,6 +45,8 @@ function Result({ session, shouldLock }: ResultProps): ReactElement {
     tap.startTap((options) => lockTruck(runtime, nfcModuleId, options));
   }
   useMountEffect(() => shouldLock && startLocking());
+  // An earlier success toast would contradict a failed check.
+  useMountEffect(hideToast);
 
   function startUnlocking(): void {
     tap.startTap(async (options) => {
@@ -70,6 +73,7 @@ function Result({ session, shouldLock }: ResultProps): ReactElement {
   return (
     <HeroScreen
       tone={tone}
+      heroKey={`${status}:${isAwaitingTap}`}
       hero={
         <ResultHero
           key={status}

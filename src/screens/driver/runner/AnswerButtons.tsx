@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { AnswerValue } from '@/api/schema';
+import { useIsCompact } from '@/components/shared/useIsCompact';
 import { Text } from '@/components/ui';
 import { colors, heights, radii, shadows, spacing } from '@/theme';
 
@@ -15,8 +16,10 @@ export function AnswerButtons({
   onAnswer: (value: AnswerValue) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  // On a short phone, a long question needs the space.
+  const height = useIsCompact() ? heights.compactAnswer : heights.answer;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height }]}>
       {ANSWER_VALUES.map((value) => (
         <Pressable
           key={value}
@@ -37,7 +40,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
   button: {
     flex: 1,
-    height: heights.answer,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.answer,

@@ -41,7 +41,12 @@ export function QuestionPrompt({
       style={[styles.prompt, !isCompact && styles.spacious, { transform: [{ translateX }] }]}
     >
       {!isCompact && <IconTile icon={getCategoryIcon(question.category)} size="lg" />}
-      <Text variant="action" color={colors.primary700} style={!isCompact && styles.category}>
+      <Text
+        variant="action"
+        color={colors.primary700}
+        numberOfLines={1}
+        style={!isCompact && styles.category}
+      >
         {getCategoryLabel(question.category, t)}
       </Text>
       <Text

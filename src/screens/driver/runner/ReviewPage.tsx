@@ -10,6 +10,7 @@ import type { SnapshotQuestion } from '@/api/schema';
 import { PressGuard } from '@/components/shared/PressGuard';
 import { ScrollScreen } from '@/components/shared/Screen';
 import { useAnnouncement } from '@/components/shared/useAnnouncement';
+import { useIsCompact } from '@/components/shared/useIsCompact';
 import {
   Badge,
   BadgeRow,
@@ -34,6 +35,7 @@ import { RunnerHeader, type RunnerPageProps } from './RunnerHeader';
 export function ReviewPage(props: RunnerPageProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isCompact = useIsCompact();
   const { session, snapshot, onEvent } = props;
   useAnnouncement(t('driver.review.title'));
   return (
@@ -55,6 +57,7 @@ export function ReviewPage(props: RunnerPageProps): ReactElement {
               key={question.id}
               leading={<NumberTile value={questionIndex + 1} />}
               title={getQuestionText(question.texts, language, snapshot.languages).text}
+              {...(isCompact && { trailing: null })}
               onPress={() => onEvent({ type: 'open_page', questionIndex })}
             >
               <BadgeRow>

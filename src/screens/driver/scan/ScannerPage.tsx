@@ -45,7 +45,7 @@ export function ScannerPage({ onScan }: { onScan: (content: string) => void }): 
       title={t('driver.scan.title')}
       footer={
         <>
-          {isUnavailable && <CameraRecoveryButton access={access} />}
+          {isUnavailable && <CameraRecoveryButton size="lg" access={access} />}
           <Button
             variant="outline"
             label={t('common.cancel')}

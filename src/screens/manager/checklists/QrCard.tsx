@@ -16,7 +16,12 @@ export function QrCard({ snapshot }: { snapshot: ChecklistSnapshot }): ReactElem
   const { name, version, questions, qrToken } = snapshot;
   return (
     <Card>
-      <Text role="heading" variant="title" isCentered>
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        numberOfLines={isCompact ? 2 : undefined}
+        isCentered
+      >
         {name}
       </Text>
       <View style={styles.badges}>

@@ -68,7 +68,7 @@ test('an import that failed offline can be repeated', async () => {
   const { api } = await openStarters(await openChecklists());
   api.isOffline = true;
   await pressButton('Diesel forklift');
-  expect(screen.getByText(/The server cannot be reached/)).toBeVisible();
+  expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
 
   api.isOffline = false;
   await pressButton('Diesel forklift');

@@ -36,6 +36,17 @@ describe('the list', () => {
     expect(getSizes()).toEqual(['thumbnail', 'full']);
   });
 
+  test('a defect that the server cannot find leads back to the list', async () => {
+    const { api } = await openDefects();
+    api.refuseCalls('getDefect', new ApiError(404, 'not_found'));
+    await pressButton('Resolve');
+    expect(screen.getByText('Not found')).toBeVisible();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Resolve' })).toBeVisible();
+  });
+
   test('a minor defect does not call a locked-out truck "Still in use"', async () => {
     await openDefects({ locksOut: false, lockoutDefectIds: ['other'] });
 
@@ -97,7 +108,7 @@ describe('resolving', () => {
 
     await pressButton('Resolve and release truck');
 
-    expect(screen.getByText(/The server cannot be reached/)).toBeVisible();
+    expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
     expect(screen.getByLabelText('What was done?')).toHaveDisplayValue('New brake hose');
   });
 

@@ -52,12 +52,15 @@ export function ResolveDefectScreen({
         <PressGuard>
           {effect === 'stillLockedOut' && (
             <Button
-              variant="outline"
               label={t('fleet.resolve.showOpenDefects')}
               onPress={() => navigation.replace('Defects', { truck })}
             />
           )}
-          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+          <Button
+            variant={effect === 'stillLockedOut' ? 'outline' : 'primary'}
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
         </PressGuard>
       }
     >

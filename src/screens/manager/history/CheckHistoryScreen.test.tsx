@@ -86,7 +86,7 @@ describe('the list', () => {
     });
     await pressButton('Check history');
     await pressButton('Load more');
-    expect(screen.getByText(/The server cannot be reached/)).toBeVisible();
+    expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
 
     api.handlers.listHistory = async () => lastPage;
     await pressButton('Load more');

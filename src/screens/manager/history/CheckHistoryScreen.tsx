@@ -73,7 +73,13 @@ export function CheckHistoryScreen({
       icon={History}
       title={t('fleet.history.emptyTitle')}
       message={t('fleet.history.emptyMessage')}
-    />
+    >
+      <Button
+        variant="outline"
+        label={t('fleet.history.showChecklists')}
+        onPress={() => navigation.navigate('Checklists')}
+      />
+    </StateMessage>
   );
 
   return (

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '@/components/shared/useIsCompact';
 import { Badge, BadgeRow, ListRow, Text } from '@/components/ui';
 import type { HistoryRow } from '@/domain/checkHistory';
 import { useDateFormatter } from '@/i18n/dateFormatter';
@@ -32,6 +33,8 @@ export function CheckRow({
   const { formatDate } = useDateFormatter();
   const { icon, tone } = checkAppearances[check.state];
   const { finishedAtLocal, defectCount, veryFast, truck } = check;
+  const isCompact = useIsCompact();
+  const stateBadge = <Badge tone={tone} label={t(`common.checkStates.${check.state}`)} />;
 
   function formatDay(): string {
     const ageInDays = today && differenceInCalendarDays(parseISO(today), parseISO(finishedAtLocal));
@@ -58,12 +61,13 @@ export function CheckRow({
           tone={tone}
           title={truck.fleetNumber}
           subtitle={`${check.driver.displayName} · ${formatDate(finishedAtLocal, 'p')}`}
-          badge={<Badge tone={tone} label={t(`common.checkStates.${check.state}`)} />}
+          badge={!isCompact && stateBadge}
           trailing={null}
           onPress={onPress}
         >
-          {(defectCount > 0 || veryFast || truck.deleted) && (
+          {(isCompact || defectCount > 0 || veryFast || truck.deleted) && (
             <BadgeRow>
+              {isCompact && stateBadge}
               {defectCount > 0 && (
                 <Badge
                   tone="warning"

@@ -86,7 +86,15 @@ function CountTile({ icon, tone, count, label, onPress }: CountTileProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, gap: 6, paddingVertical: 14, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  // The label stands above the count, where its plural form suits any count.
+  tile: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    gap: 6,
+    paddingVertical: 14,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
   content: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  texts: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'column-reverse' },
 });

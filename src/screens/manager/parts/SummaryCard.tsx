@@ -30,7 +30,7 @@ export function SummaryCard({
       <View style={styles.row}>
         <IconTile icon={icon} tone={tone} size={isCompact ? 'md' : 'lg'} />
         <View style={styles.texts}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {title}
           </Text>
           {!!subtitle && <Caption>{subtitle}</Caption>}

@@ -83,7 +83,7 @@ test('a save that failed offline can be repeated with the same input', async () 
   await enterText('Question', 'Do the brakes hold?');
   await setOnline(device, false);
   await pressButton('Save question');
-  expect(screen.getByText(/The server cannot be reached/)).toBeVisible();
+  expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
 
   await setOnline(device, true);
   await pressButton('Save question');

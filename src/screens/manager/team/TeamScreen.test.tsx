@@ -155,7 +155,7 @@ describe('a member', () => {
 
     await pressButtons('Deactivate', 'Deactivate');
 
-    expect(screen.getByText(/server cannot be reached/)).toBeVisible();
+    expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
     expect(screen.queryByText('Deactivated')).toBeNull();
   });
 

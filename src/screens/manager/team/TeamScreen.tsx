@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { StaleDataBanner } from '@/components/shared/ErrorState';
 import { ListScreen } from '@/components/shared/ListScreen';
 import { StateMessage } from '@/components/shared/StateMessage';
-import { SearchField, SectionHeading } from '@/components/ui';
+import { Button, SearchField, SectionHeading } from '@/components/ui';
 import { searchMembers } from '@/domain/memberSearch';
 import { useMemberList } from '@/hooks/useMembers';
 import { useOrganisation } from '@/hooks/useOrganisation';
@@ -58,7 +58,9 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
           tone="neutral"
           title={t('team.noMatchTitle')}
           message={t('team.noMatchMessage')}
-        />
+        >
+          <Button variant="outline" label={t('team.showAll')} onPress={() => setSearchText('')} />
+        </StateMessage>
       }
       list={{
         ...scrollResetProps,

@@ -29,7 +29,9 @@ export function AssignChecklistScreen({
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<Record<string, boolean>>({});
   const scrollResetProps = useScrollReset(searchText);
-  const checklist = useChecklists().data?.find(({ id }) => id === checklistId);
+  const checklists = useChecklists().data;
+  const checklist = checklists?.find(({ id }) => id === checklistId);
+  const needsPublishedChecklist = checklists?.every(({ status }) => status !== 'published');
 
   const trucks = query.data?.items ?? [];
   const matchingTrucks = searchTrucks(trucks, searchText);
@@ -88,7 +90,9 @@ export function AssignChecklistScreen({
       </View>
     </>
   );
-  const footer = (
+  const footer = needsPublishedChecklist ? (
+    <Button label={t('fleet.setup.checklist')} onPress={() => navigation.navigate('Checklists')} />
+  ) : (
     <>
       {assignment.error && <Banner tone="danger">{getErrorMessage(assignment.error, t)}</Banner>}
       <Button

@@ -86,7 +86,7 @@ test('a save that failed offline can be repeated with the same input', async () 
   const device = await fillNewTruck();
   await setOnline(device, false);
   await pressButton('Save truck');
-  expect(screen.getByText(/The server cannot be reached/)).toBeVisible();
+  expect(screen.getByText(/Prelift cannot be reached/)).toBeVisible();
 
   await setOnline(device, true);
   await pressButton('Save truck');

@@ -3,9 +3,9 @@ import Forklift from 'lucide-react-native/icons/forklift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotFoundMessage } from '@/components/shared/NotFoundMessage';
 import { QueryContent } from '@/components/shared/QueryContent';
 import { Screen } from '@/components/shared/Screen';
-import { StateMessage } from '@/components/shared/StateMessage';
 
 /** Shown for a truck that is not in the truck list: it is loading, failed to load, or is deleted. */
 export function TruckUnavailableScreen({ query }: { query: UseQueryResult }): ReactElement {
@@ -17,9 +17,8 @@ export function TruckUnavailableScreen({ query }: { query: UseQueryResult }): Re
     <Screen title={t('fleet.truck.title')} variant="cards" onRefresh={refetch}>
       <QueryContent query={{ data, error, refetch }}>
         {() => (
-          <StateMessage
+          <NotFoundMessage
             icon={Forklift}
-            tone="neutral"
             title={t('fleet.truckDeleted')}
             message={t('fleet.truck.deletedMessage')}
           />

@@ -153,6 +153,16 @@ describe('assigning a checklist', () => {
     expect(screen.getByRole('radio')).toHaveTextContent('Daily');
   });
 
+  test('leads to the checklists while none is published', async () => {
+    const { api } = await openTrucks();
+    api.handlers.listChecklists = async () => ({ items: [] });
+    await pressButton('Assign checklist');
+
+    await pressButton('Publish a checklist');
+
+    expect(screen.getByText('No checklists yet')).toBeVisible();
+  });
+
   test('skips the trucks that already have it', async () => {
     const { api } = await openChecklistOptions();
 
