@@ -7,11 +7,14 @@ export default defineConfig({
   testDir: 'e2e/screenshots',
   testMatch: '*.screenshots.ts',
   globalSetup: './e2e/support/loadDemoOrganisation.ts',
-  // Both projects set the language of the same demo accounts, so they must not overlap.
-  workers: 1,
+  workers: 4,
   timeout: 180_000,
   projects: [
-    { name: 'en-390', use: { viewport: { width: 390, height: 844 }, locale: 'en-GB' } },
+    {
+      name: 'en-390',
+      testIgnore: 'longTexts.screenshots.ts',
+      use: { viewport: { width: 390, height: 844 }, locale: 'en-GB' },
+    },
     { name: 'de-320', use: { viewport: { width: 320, height: 568 }, locale: 'de-DE' } },
   ],
 });

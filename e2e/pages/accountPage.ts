@@ -3,10 +3,6 @@ import type { PasswordReset, Role, SignInRequest } from '@/api/schema';
 import { AppPage } from './appPage';
 
 export class AccountPage extends AppPage {
-  confirmDialog(name: string) {
-    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
-  }
-
   async signUp({ displayName, email, password }: SignInRequest & { displayName: string }) {
     await this.pressButton(this.t('auth.signUp.title'));
     await this.getField(this.t('auth.name')).fill(displayName);

@@ -41,6 +41,12 @@ export class AppPage {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
+  /** Resolves once no skeleton is shown. */
+  waitForContent() {
+    const skeleton = this.page.getByRole('progressbar', { name: this.t('common.loading') });
+    return expect(skeleton).toHaveCount(0);
+  }
+
   pressButton(name: string | RegExp) {
     return this.getButton(name).click();
   }
@@ -52,6 +58,10 @@ export class AppPage {
 
   selectOption(name: string) {
     return this.page.getByRole('radio', { name }).click();
+  }
+
+  confirmDialog(name: string) {
+    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
   }
 
   goBack() {
@@ -78,6 +88,6 @@ export class AppPage {
     const name = this.t('settings.signOut');
     await this.openSettings();
     await this.pressButton(name);
-    await this.page.getByRole('alertdialog').getByRole('button', { name }).click();
+    await this.confirmDialog(name);
   }
 }

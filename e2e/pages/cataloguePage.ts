@@ -52,7 +52,7 @@ export class CataloguePage extends AppPage {
 
   async selectMenuAction(label: string) {
     await this.pressButton(this.t('catalogue.checklistMenu.open'));
-    await this.pressButton(label);
+    await this.page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
   }
 
   /** Decodes the QR code on the screen, as another phone's camera would. */

@@ -5,102 +5,89 @@ import { expect } from '../support/fixtures';
 import { test as baseTest } from '../support/screenshotFixtures';
 import { API_URL } from '../support/settings';
 
-const test = baseTest.extend<{ app: FleetPage; captureLoaded: (name: string) => Promise<void> }>({
+const test = baseTest.extend<{ app: FleetPage }>({
   app: ({ device, language }, provide) => provide(new FleetPage(device, language)),
-  captureLoaded: async ({ page, captureScreen }, provide) => {
-    const pendingRequests = new Set();
-    page.on('request', (request) => pendingRequests.add(request));
-    page.on('requestfinished', (request) => pendingRequests.delete(request));
-    page.on('requestfailed', (request) => pendingRequests.delete(request));
-    await provide(async (name) => {
-      await expect(page.getByRole('progressbar')).toBeHidden();
-      // A list measures its rows before it shows them and requests their photos.
-      await page.waitForTimeout(300);
-      await expect.poll(() => pendingRequests.size).toBe(0);
-      await captureScreen(`fleet-${name}`);
-    });
-  },
 });
 
-test('home and trucks', async ({ app, demo, captureLoaded }) => {
+test('home and trucks', async ({ app, demoManager, captureScreen }) => {
   const { t, page } = app;
-  await app.signIn(demo.manager);
-  await captureLoaded('home');
+  await app.signIn(demoManager);
+  await captureScreen('fleet-home');
   await app.getRow(t('fleet.history.title')).scrollIntoViewIfNeeded();
-  await captureLoaded('home-end');
+  await captureScreen('fleet-home-end');
   await app.openTrucks();
-  await captureLoaded('trucks');
+  await captureScreen('fleet-trucks');
   await page.getByRole('searchbox').fill('Kalmar');
-  await captureLoaded('trucks-no-match');
+  await captureScreen('fleet-trucks-no-match');
   await app.pressButton(t('fleet.clearFilters'));
   await app.pressRow('FL-07');
-  await captureLoaded('truck-locked-out');
+  await captureScreen('fleet-truck-locked-out');
   await app.pressButton(t('fleet.delete.action'));
-  await captureLoaded('truck-delete');
+  await captureScreen('fleet-truck-delete');
   await app.pressButton(t('common.cancel'));
   await app.pressButton(t('fleet.truck.edit'));
-  await captureLoaded('truck-edit');
+  await captureScreen('fleet-truck-edit');
   await app.goBack();
   await app.goBack();
   await page.getByRole('searchbox').fill('rt08');
   await app.pressRow('RT-08');
-  await captureLoaded('truck-unassigned');
+  await captureScreen('fleet-truck-unassigned');
   await app.goBack();
   await app.pressButton(t('fleet.assign.title'));
-  await captureLoaded('assign-start');
+  await captureScreen('fleet-assign-start');
   await app.selectChecklist('Quick shift check');
   await page.getByRole('checkbox', { name: 'FL-02' }).click();
-  await captureLoaded('assign');
+  await captureScreen('fleet-assign');
 });
 
-test('history', async ({ app, demo, captureLoaded }) => {
+test('history', async ({ app, demoManager, captureScreen }) => {
   const { t } = app;
-  await app.signIn(demo.manager);
+  await app.signIn(demoManager);
   await app.openHistory();
-  await captureLoaded('history');
+  await captureScreen('fleet-history');
   await app.pressFilter('date');
-  await captureLoaded('history-periods');
+  await captureScreen('fleet-history-periods');
   await app.selectOption(t('fleet.history.chooseDates'));
-  await captureLoaded('history-dates');
+  await captureScreen('fleet-history-dates');
   await app.pressButton(t('fleet.history.showChecks'));
   await app.pressFilter('truck');
-  await captureLoaded('history-trucks');
+  await captureScreen('fleet-history-trucks');
   await app.selectOption('FL-07');
   await app.setFilter('result', t('common.checkStates.failed'));
-  await captureLoaded('history-filtered');
+  await captureScreen('fleet-history-filtered');
   await app.getRow(/^FL-07/).click();
-  await captureLoaded('check');
+  await captureScreen('fleet-check');
   await app.getButton(t('fleet.check.viewDefect')).scrollIntoViewIfNeeded();
-  await captureLoaded('check-answers');
+  await captureScreen('fleet-check-answers');
   await app.getText(t('fleet.check.received')).scrollIntoViewIfNeeded();
-  await captureLoaded('check-record');
+  await captureScreen('fleet-check-record');
   await app.goBack();
   await app.setFilter('truck', 'FL-01');
-  await captureLoaded('history-no-match');
+  await captureScreen('fleet-history-no-match');
 });
 
-test('defects', async ({ app, demo, captureLoaded }) => {
+test('defects', async ({ app, demoManager, captureScreen }) => {
   const { t } = app;
-  await app.signIn(demo.manager);
+  await app.signIn(demoManager);
   await app.openDefects();
-  await captureLoaded('defects');
+  await captureScreen('fleet-defects');
   await app.pressRow('FL-02');
-  await captureLoaded('defect');
+  await captureScreen('fleet-defect');
   await app.pressButton(t('common.photoPosition', { number: 1, total: 2 }));
-  await captureLoaded('defect-photo');
+  await captureScreen('fleet-defect-photo');
   await app.pressButton(t('common.close'));
   await app.fillResolution('');
   await app.pressButton(t('fleet.resolve.submit'));
-  await captureLoaded('resolve-note-missing');
+  await captureScreen('fleet-resolve-note-missing');
   await app.goBack();
   await app.goBack();
   await app.selectOption(t('fleet.defects.resolved'));
-  await captureLoaded('defects-resolved');
+  await captureScreen('fleet-defects-resolved');
   await app.pressRow('YD-04');
-  await captureLoaded('defect-resolved');
+  await captureScreen('fleet-defect-resolved');
 });
 
-test('releasing a truck', async ({ app, organisation, captureLoaded }) => {
+test('releasing a truck', async ({ app, organisation, captureScreen }) => {
   const { t, page } = app;
   const { truck, questions } = await organisation.createTruckWithChecklist([
     { category: 'brakes', onNotOk: 'shutdown' },
@@ -111,55 +98,85 @@ test('releasing a truck', async ({ app, organisation, captureLoaded }) => {
   await organisation.uploadCheck(truck, { durationSeconds: 1 });
   await app.signIn(organisation.manager);
   await app.openHistory();
-  await captureLoaded('history-very-fast');
+  await captureScreen('fleet-history-very-fast');
   await app.getRow(/^FL-1/).first().click();
-  await captureLoaded('check-very-fast');
+  await captureScreen('fleet-check-very-fast');
   await app.goBack();
   await app.goBack();
   await app.pressRow(truck.fleetNumber);
-  await captureLoaded('defect-locked-out');
+  await captureScreen('fleet-defect-locked-out');
   await app.fillResolution('Replaced the brake hose.');
-  await captureLoaded('resolve-stays-locked');
+  await captureScreen('fleet-resolve-stays-locked');
   await app.pressButton(t('fleet.resolve.submit'));
-  await captureLoaded('resolve-still-locked');
+  await captureScreen('fleet-resolve-still-locked');
   await app.pressButton(t('fleet.resolve.showOpenDefects'));
   await app.fillResolution('Replaced the brake hose.');
   await page.getByRole('switch').click();
-  await captureLoaded('resolve-releases');
+  await captureScreen('fleet-resolve-releases');
   await app.device.setOnline(false);
   await app.pressButton(t('fleet.resolve.submitAndRelease'));
-  await captureLoaded('resolve-offline');
+  await captureScreen('fleet-resolve-offline');
   await app.device.setOnline(true);
   await app.pressButton(t('fleet.resolve.submitAndRelease'));
-  await captureLoaded('resolve-released');
+  await captureScreen('fleet-resolve-released');
 });
 
-test('a new organisation', async ({ app, organisation, captureLoaded }) => {
+test('lock-out toast and missing records', async ({ app, organisation, captureScreen }) => {
+  const { t, page } = app;
+  const { truck, questions } = await organisation.createTruckWithChecklist([
+    { onNotOk: 'shutdown' },
+  ]);
+  const liveConnection = page
+    .waitForEvent('websocket')
+    .then((socket) => socket.waitForEvent('framereceived'));
+  await app.signIn(organisation.manager);
+  await liveConnection;
+  await app.waitForContent();
+  await organisation.uploadCheck(truck, { defects: [{ questionId: questions[0]!.id }] });
+  const toastText = t('notifications.lockOut', { fleetNumber: truck.fleetNumber });
+  await expect(app.getHeading(t('fleet.home.needsAttention'))).toBeVisible();
+  await captureScreen('fleet-lock-out-toast', toastText);
+  await page.route(/\/(defects|history|sessions)\/[\da-f-]{36}$/, (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', detail: '', fields: [] } }),
+  );
+  await app.device.restartApp();
+  await app.pressRow(truck.fleetNumber);
+  await captureScreen('fleet-defect-not-found', t('errors.not_found'));
+  await app.goBack();
+  await app.openHistory();
+  await app.getRow(/^FL-1/).click();
+  await captureScreen('fleet-check-not-found', t('errors.not_found'));
+});
+
+test('a new organisation', async ({ app, organisation, captureScreen }) => {
   const { t } = app;
   const { id, nfcModuleId } = await organisation.createTruck();
   await organisation.manager.api.DELETE('/trucks/{id}', { params: { path: { id } } });
   await app.signIn(organisation.manager);
-  await captureLoaded('home-empty');
+  await captureScreen('fleet-home-empty');
   await app.openHistory();
-  await captureLoaded('history-empty');
+  await captureScreen('fleet-history-empty');
   await app.goBack();
   await app.openDefects();
-  await captureLoaded('defects-empty');
+  await captureScreen('fleet-defects-empty');
   await app.goBack();
   await app.openTrucks();
-  await captureLoaded('trucks-empty');
+  await captureScreen('fleet-trucks-empty');
   await app.pressButton(t('fleet.trucks.add'));
   await app.saveTruck();
-  await captureLoaded('truck-add-errors');
+  await captureScreen('fleet-truck-add-errors');
   await app.getField(t('fleet.editor.fleetNumber')).fill('FL-1');
   await app.pressButton(t('fleet.editor.readModule'));
-  await captureLoaded('truck-read-module');
+  await captureScreen('fleet-truck-read-module');
   await app.device.tapModule(nfcModuleId);
   await app.saveTruck();
-  await captureLoaded('truck-restore');
+  await captureScreen('fleet-truck-restore', t('fleet.restore.title'));
+  await app.pressButton(t('fleet.restore.addAsNew'));
+  await app.pressButton(t('fleet.assign.title'));
+  await captureScreen('fleet-assign-no-checklist', t('fleet.setup.checklist'));
 });
 
-test('a deleted truck that is locked out', async ({ app, organisation, captureLoaded }) => {
+test('a deleted truck that is locked out', async ({ app, organisation, captureScreen }) => {
   const { t } = app;
   const site = await organisation.createTruckWithChecklist([{ onNotOk: 'shutdown' }]);
   const truck = await organisation.createTruck({
@@ -176,41 +193,46 @@ test('a deleted truck that is locked out', async ({ app, organisation, captureLo
   });
   await app.signIn(organisation.manager);
   await app.openTrucks();
-  await captureLoaded('trucks-long-names');
+  await captureScreen('fleet-trucks-long-names');
   await organisation.manager.api.DELETE('/trucks/{id}', { params: { path: { id: truck.id } } });
   await app.pressRow(truck.fleetNumber);
-  await captureLoaded('truck-deleted');
+  await captureScreen('fleet-truck-deleted');
   await app.goBack();
   await app.goBack();
   await app.openDefects();
-  await captureLoaded('defects-pending-photo');
+  await captureScreen('fleet-defects-pending-photo');
   await app.goBack();
   await app.device.setOnline(false);
   await app.openTrucks();
-  await captureLoaded('trucks-stale');
+  await captureScreen('fleet-trucks-stale');
   await app.device.setOnline(true);
   await app.fillNewTruck('RT-12', truck.nfcModuleId);
   await app.saveTruck();
   await expect(app.getText(t('fleet.restore.required'))).toBeVisible();
-  await captureLoaded('truck-restore-required');
+  await captureScreen('fleet-truck-restore-required');
 });
 
-test('loading, error and offline', async ({ app, demo, captureScreen, captureLoaded }) => {
-  await app.signIn(demo.manager);
+test('loading, error and offline', async ({
+  app,
+  demoManager,
+  capturePendingScreen,
+  captureScreen,
+}) => {
+  await app.signIn(demoManager);
   await app.page.route(`${API_URL}/trucks/overview`, (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
   await app.openTrucks();
-  await captureLoaded('trucks-error');
+  await captureScreen('fleet-trucks-error');
   await app.device.setOnline(false);
   await app.device.restartApp();
   await expect(app.getHeading(app.t('common.offlineTitle'))).toBeVisible();
-  await captureLoaded('home-offline');
+  await captureScreen('fleet-home-offline');
   await app.openHistory();
-  await captureLoaded('history-offline');
+  await captureScreen('fleet-history-offline');
   await app.page.route(`${API_URL}/dashboard`, () => undefined);
   await app.device.setOnline(true);
   await app.device.restartApp();
   await expect(app.page.getByRole('progressbar')).toBeVisible();
-  await captureScreen('fleet-home-loading');
+  await capturePendingScreen('fleet-home-loading');
 });

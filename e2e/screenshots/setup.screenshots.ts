@@ -10,19 +10,8 @@ import { expect } from '../support/fixtures';
 import { test as baseTest } from '../support/screenshotFixtures';
 import type { TestOrganisation } from '../support/testOrganisation';
 
-interface Fixtures {
-  app: FleetPage;
-  /** Captures the screen once it shows `text`. */
-  captureWithText: (name: string, text: string | RegExp) => Promise<void>;
-}
-
-const test = baseTest.extend<Fixtures>({
+const test = baseTest.extend<{ app: FleetPage }>({
   app: ({ device, language }, provide) => provide(new FleetPage(device, language)),
-  captureWithText: ({ app, captureScreen }, provide) =>
-    provide(async (name, text) => {
-      await expect(app.getText(text).first()).toBeVisible();
-      await captureScreen(`setup-${name}`);
-    }),
 });
 
 /** Resolves the first request to `url` that `sendRequest` causes, without answering it. */
@@ -40,53 +29,53 @@ async function importDieselStarter({ manager }: TestOrganisation) {
   return result.checklist;
 }
 
-test('set-up steps', async ({ app, device, organisation, captureWithText }) => {
+test('set-up steps', async ({ app, device, organisation, captureScreen, capturePendingScreen }) => {
   const { t, page } = app;
   await app.signIn(await organisation.createNonMember());
   await new AccountPage(device, app.language).createOrganisation('North Depot');
-  await captureWithText('home-welcome', t('fleet.setup.welcome'));
+  await captureScreen('setup-home-welcome', t('fleet.setup.welcome'));
   await app.pressButton(t('fleet.home.catalogue'));
-  await captureWithText('catalogue-empty', t('catalogue.starters.use'));
+  await captureScreen('setup-catalogue-empty', t('catalogue.starters.use'));
   await app.goBack();
   await app.pressButton(t('fleet.home.checklists'));
-  await captureWithText('checklists-empty', t('catalogue.starters.use'));
+  await captureScreen('setup-checklists-empty', t('catalogue.starters.use'));
   await app.goBack();
 
   await app.pressSetupStep('checklist');
-  await captureWithText('starters', /Diesel/);
+  await captureScreen('setup-starters', /Diesel/);
   const route = await interceptRequest(page, '**/import', () => app.pressRow('Diesel'));
-  await captureWithText('starters-importing', t('catalogue.starters.importing'));
+  await capturePendingScreen('setup-starters-importing', t('catalogue.starters.importing'));
   await route.abort();
-  await captureWithText('starters-failed', t('errors.network'));
+  await captureScreen('setup-starters-failed', t('errors.network'));
   await app.pressRow('Diesel');
-  await captureWithText('starter-draft', /Hydrauli/i);
+  await captureScreen('setup-starter-draft', /Hydrauli/i);
   await app.pressButton(t('catalogue.checklistEditor.publish'));
   await expect(app.getHeading(t('catalogue.qr.title'))).toBeVisible();
   await app.goBack();
-  await captureWithText('home-one-done', t('fleet.setup.progress', { doneCount: 1, total: 3 }));
+  await captureScreen('setup-home-one-done', t('fleet.setup.progress', { doneCount: 1, total: 3 }));
 
   await app.pressSetupStep('truck');
   await app.getField(t('fleet.editor.fleetNumber')).fill('FL-01');
   await app.readModule('PM-FL01');
-  await captureWithText('truck', /Diesel/);
+  await captureScreen('setup-truck', /Diesel/);
   await app.saveTruck();
-  await captureWithText('home-two-done', t('fleet.setup.progress', { doneCount: 2, total: 3 }));
+  await captureScreen('setup-home-two-done', t('fleet.setup.progress', { doneCount: 2, total: 3 }));
 });
 
-test('a second starter', async ({ app, organisation, captureWithText }) => {
+test('a second starter', async ({ app, organisation, captureScreen }) => {
   const { t } = app;
   const { questionIds } = await importDieselStarter(organisation);
   const params = { path: { id: questionIds[3]! } };
   await organisation.manager.api.PATCH('/questions/{id}', { params, body: { archived: true } });
   await app.signIn(organisation.manager);
   await app.pressButton(t('fleet.home.checklists'));
-  await captureWithText('checklists', t('catalogue.starters.summary'));
+  await captureScreen('setup-checklists', t('catalogue.starters.summary'));
   await app.pressRow(t('catalogue.starters.use'));
   await app.pressRow(t('common.questionCount', { count: 19 }));
-  await captureWithText('starter-draft-omitted', /Hydrauli/i);
+  await captureScreen('setup-starter-draft-omitted', /Hydrauli/i);
 });
 
-test('exports', async ({ app, organisation, context, captureWithText }) => {
+test('exports', async ({ app, organisation, context, captureScreen, capturePendingScreen }) => {
   const { t, page } = app;
   const { api } = organisation.manager;
   const { id: checklistId, questionIds } = await importDieselStarter(organisation);
@@ -111,26 +100,26 @@ test('exports', async ({ app, organisation, context, captureWithText }) => {
   });
   await app.signIn(organisation.manager);
   await app.openHistory();
-  await captureWithText('history', truck.fleetNumber);
+  await captureScreen('setup-history', truck.fleetNumber);
   await app.pressFilter('truck');
-  await captureWithText('history-deleted-truck', deletedTruck.fleetNumber);
+  await captureScreen('setup-history-deleted-truck', deletedTruck.fleetNumber);
   await app.selectOption(truck.fleetNumber);
 
   const csvRoute = await interceptRequest(page, '**/history/export*', () =>
     app.pressButton(t('fleet.export.csv')),
   );
-  await captureWithText('csv-pending', t('fleet.export.csvPending'));
+  await capturePendingScreen('setup-csv-pending', t('fleet.export.csvPending'));
   await csvRoute.abort();
-  await captureWithText('csv-failed', t('fleet.export.downloadFailed'));
+  await captureScreen('setup-csv-failed', t('fleet.export.downloadFailed'));
 
   await app.pressRow(organisation.driver.displayName);
-  await captureWithText('check', t('fleet.export.report'));
+  await captureScreen('setup-check', t('fleet.export.report'));
   const photoRoute = await interceptRequest(page, '**/photos/*size=full', () =>
     app.pressButton(t('fleet.export.report')),
   );
-  await captureWithText('report-pending', t('fleet.export.report'));
+  await capturePendingScreen('setup-report-pending', t('fleet.export.report'));
   await photoRoute.abort();
-  await captureWithText('report-failed', t('fleet.export.downloadFailed'));
+  await captureScreen('setup-report-failed', t('fleet.export.downloadFailed'));
   await app.pressButton(t('fleet.export.downloadFailed'));
   await renderPdf(context, await waitForSharedHtml(app.device));
 });

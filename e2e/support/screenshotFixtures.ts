@@ -1,38 +1,74 @@
 import path from 'node:path';
 
-import { DEMO_DRIVER, DEMO_MANAGER } from '@dev/demo/demoLogins';
-import { ROOT_DIRECTORY } from '@dev/scripts/environment';
-import { type ApiUser, getData, signIn } from '@dev/seeding/apiUser';
+import type { Page, Request } from '@playwright/test';
 
-import { test as baseTest } from './fixtures';
-import { API_URL } from './settings';
+import type { SignInRequest } from '@/api/schema';
+import { ROOT_DIRECTORY } from '@dev/scripts/environment';
+
+import { test as baseTest, expect } from './fixtures';
+import { getDemoManager } from './loadDemoOrganisation';
+import { auditScreen } from './screenAudit';
+import { AppPage } from '../pages/appPage';
+
+const LIST_LAYOUT_DELAY_MS = 200;
+
+type CaptureFunction = (name: string, expectedText?: string | RegExp) => Promise<void>;
 
 interface ScreenshotFixtures {
-  /** The demo organisation's logins, set to the project's language. All tests share its data. */
-  demo: { manager: ApiUser; driver: ApiUser };
-  /** Writes screenshots/<project>/<name>.png. */
-  captureScreen: (name: string) => Promise<void>;
+  /** A manager of the demo organisation, whose data all tests share and none may change. */
+  demoManager: SignInRequest;
+  /**
+   * Once the screen has loaded and shows `expectedText`, writes screenshots/<project>/<name>.png
+   * and audits the screen.
+   */
+  captureScreen: CaptureFunction;
+  /** Like `captureScreen`, for a state in which a request is still pending. */
+  capturePendingScreen: CaptureFunction;
+}
+
+function trackPendingRequests(page: Page) {
+  const requests = new Set<Request>();
+  page.on('request', (request) => requests.add(request));
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  page.on('framenavigated', () => requests.clear());
+  return requests;
+}
+
+/** Skips images below the viewport, which the browser loads lazily. */
+function waitForImages(page: Page) {
+  return page.waitForFunction(() =>
+    [...document.images]
+      .filter((image) => image.checkVisibility() && image.getBoundingClientRect().top < innerHeight)
+      .every((image) => image.complete),
+  );
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
-  demo: async ({ language }, provide) => {
-    const [manager, driver] = await Promise.all([
-      signIn(API_URL, DEMO_MANAGER),
-      signIn(API_URL, DEMO_DRIVER),
-    ]);
-    for (const { api } of [manager, driver])
-      await getData(api.PATCH('/me', { body: { language } }));
-    await provide({ manager, driver });
-  },
+  demoManager: ({ language }, provide) => provide(getDemoManager(language)),
 
-  captureScreen: ({ page }, provide, { project }) =>
-    provide(async (name) => {
-      await page.waitForFunction(() =>
-        [...document.images].every((image) => image.complete || !image.checkVisibility()),
-      );
+  capturePendingScreen: ({ page, device, language }, provide, { project }) =>
+    provide(async (name, expectedText) => {
+      if (expectedText)
+        await expect(new AppPage(device, language).getText(expectedText).first()).toBeVisible();
+      await waitForImages(page);
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
         animations: 'disabled',
       });
+      expect.soft(await auditScreen(page), `violations on ${name}`).toEqual([]);
     }),
+
+  captureScreen: async ({ page, device, language, capturePendingScreen }, provide) => {
+    const app = new AppPage(device, language);
+    const pendingRequests = trackPendingRequests(page);
+    await provide(async (name, expectedText) => {
+      if (expectedText) await expect(app.getText(expectedText).first()).toBeVisible();
+      await app.waitForContent();
+      // A list measures its rows before it shows them and requests their photos.
+      await page.waitForTimeout(LIST_LAYOUT_DELAY_MS);
+      await expect.poll(() => pendingRequests.size).toBe(0);
+      await capturePendingScreen(name);
+    });
+  },
 });
