@@ -85,7 +85,7 @@ def create_api() -> FastAPI:
     """Create the routes and error handling, which need no settings."""
     app = FastAPI(
         title="Prelift",
-        version="1.0.0",
+        version="0.1.0",
         lifespan=manage_resources,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
@@ -113,6 +113,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             allow_origins=settings.cors_origins,
             allow_methods=["*"],
             allow_headers=["*"],
-            expose_headers=["Content-Disposition", "Retry-After"],
         )
     return app

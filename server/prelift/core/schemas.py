@@ -23,7 +23,7 @@ def clean_text(text: str) -> str:
 
 
 def _clean_multiline(value: object) -> object:
-    # No NFC: it can lengthen a note past the limit that the phone checked, and so cost a check.
+    # No NFC: it can lengthen a note past the limit that the phone checked, and so reject a check.
     return clean_text(value) if isinstance(value, str) else value
 
 

@@ -16,7 +16,7 @@ def _clamp_date(day: date) -> date:
     return min(max(day, MIN_TIMESTAMP.date()), MAX_TIMESTAMP.date())
 
 
-# A wrong phone clock must not cost a check, so a value that would overflow in a time zone
+# A wrong phone clock must not reject a check, so a value that would overflow in a time zone
 # conversion is clamped instead of refused.
 ClientTimestamp = Annotated[AwareDatetime, AfterValidator(_clamp_timestamp)]
 ClientDate = Annotated[date, AfterValidator(_clamp_date)]

@@ -26,9 +26,9 @@ def render_defect_mail(
         "introduction": introduction,
         "is_locked_out": is_locked_out,
         "organisation_name": mail.organisation.name,
-        "facts": _list_facts(mail, translator),
+        "properties": _list_properties(mail, translator),
         "defects": _describe_defects(mail, translator, attachments),
-        "photo_remarks": _list_photo_remarks(mail, translator, len(attachments)),
+        "photo_notices": _list_photo_notices(mail, translator, len(attachments)),
     }
     message = build_message("defects", translator, subject, values)
     _attach_photos(message, attachments)
@@ -52,15 +52,17 @@ def _build_heading(
     )
 
 
-def _list_facts(mail: DefectMail, translator: Translator) -> list[tuple[str, str]]:
+def _list_properties(mail: DefectMail, translator: Translator) -> list[tuple[str, str]]:
     truck, driver = mail.records[0].truck, mail.records[0].driver
     reported_at = max(record.defect.reported_at for record in mail.records)
-    facts = {
+    properties = {
         "truck": " · ".join(filter(None, (truck.fleet_number, truck.model))),
         "driver": driver.display_name,
         "time": translator.format_timestamp(reported_at, ZoneInfo(mail.organisation.time_zone)),
     }
-    return [(translator.translate(f"defect_mail.{key}"), value) for key, value in facts.items()]
+    return [
+        (translator.translate(f"defect_mail.{key}"), value) for key, value in properties.items()
+    ]
 
 
 def _describe_defects(
@@ -83,7 +85,7 @@ def _describe_defects(
     ]
 
 
-def _list_photo_remarks(mail: DefectMail, translator: Translator, attached_count: int) -> list[str]:
+def _list_photo_notices(mail: DefectMail, translator: Translator, attached_count: int) -> list[str]:
     counts = {
         "defect_mail.photos_attached": attached_count,
         "defect_mail.photos_omitted": len(mail.queued_photos) - attached_count,

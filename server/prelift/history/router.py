@@ -38,7 +38,6 @@ async def export_history(
         media_type="text/csv",
         headers={
             "Content-Disposition": f'attachment; filename="{file_name}"',
-            "Cache-Control": "no-store",
         },
     )
 

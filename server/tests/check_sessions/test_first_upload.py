@@ -58,7 +58,7 @@ def test_shutdown_is_accepted_with_any_clock(org, timestamp):
     assert org.is_locked_out()
 
 
-def test_unsupported_characters_in_a_note_do_not_cost_the_check(org):
+def test_unsupported_characters_in_a_note_are_accepted(org):
     photo = org.build_photo("brakes", "Soft\0 pedal 🛑\nleft\ud83d")
     receipt = org.upload_check({"brakes": "no"}, photos=[photo])
     assert org.get_answers(receipt["id"])["brakes"]["notes"] == ["Soft pedal 🛑\nleft"]
@@ -73,7 +73,7 @@ def test_photo_id_of_another_session_gets_409(org):
     assert parse_error(response) == (409, "session_conflict", "photos")
 
 
-def test_note_that_normalisation_would_lengthen_does_not_cost_the_check(org):
+def test_note_that_normalisation_would_lengthen_is_accepted(org):
     note = "\N{BENGALI LETTER YYA}".ljust(300, "a")
     receipt = org.upload_check({"brakes": "no"}, photos=[org.build_photo("brakes", note)])
     assert org.get_answers(receipt["id"])["brakes"]["notes"] == [note]

@@ -41,7 +41,7 @@ def test_each_active_manager_of_the_organisation_is_mailed_in_their_language(
     run_mail_job(org.client)
     assert {message["To"]: message["Subject"] for message in smtp_server.messages} == {
         org.manager.email: "Truck FL-01 is locked out",
-        polish_manager.email: "Wózek FL-01 jest zablokowany",
+        polish_manager.email: "Wózek FL-01: zakaz jazdy",
     }
 
 

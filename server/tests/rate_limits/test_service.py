@@ -30,7 +30,7 @@ def test_limit_also_refuses_the_correct_password(client, limited_email):
     assert 0 < int(response.headers["Retry-After"]) <= 900
 
 
-def test_limit_spares_other_accounts_at_the_same_address(client, org, limited_email):
+def test_limit_does_not_affect_other_accounts_at_the_same_address(client, org, limited_email):
     assert request_sign_in(client, org.manager.email).is_success
 
 

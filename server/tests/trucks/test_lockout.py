@@ -10,7 +10,7 @@ from tests.support.organisation import build_truck
 
 
 @pytest.fixture
-def successor(org):
+def replacement_truck(org):
     """A truck that got the module of `org.truck` before that truck's offline shutdown arrived."""
     org.manager.delete(org.truck_path)
     truck = org.add_truck(nfcModuleId=org.truck["nfcModuleId"])
@@ -121,20 +121,20 @@ def test_restored_truck_is_still_locked_out(org):
     assert org.manager.post(f"{org.truck_path}/restore")["lockedOut"] is True
 
 
-def test_late_shutdown_locks_out_the_modules_new_truck(org, successor):
-    assert org.driver.get("/trucks")["items"] == [{**successor, "lockedOut": True}]
+def test_late_shutdown_locks_out_the_modules_new_truck(org, replacement_truck):
+    assert org.driver.get("/trucks")["items"] == [{**replacement_truck, "lockedOut": True}]
 
 
-def test_inherited_lockout_is_counted_in_the_overview(org, successor):
+def test_inherited_lockout_is_counted_in_the_overview(org, replacement_truck):
     assert org.manager.list_values("/trucks/overview", "openDefectCount") == [1]
 
 
-def test_inherited_lockout_names_the_new_truck_on_the_dashboard(org, successor):
+def test_inherited_lockout_names_the_new_truck_on_the_dashboard(org, replacement_truck):
     [item] = org.manager.get("/dashboard")["lockedOutTrucks"]
-    assert item["truckId"] == successor["id"]
+    assert item["truckId"] == replacement_truck["id"]
 
 
-def test_inherited_lockout_is_resolved_from_the_new_trucks_defects(org, successor):
-    [defect_id] = org.manager.list_values("/defects", truckId=successor["id"])
+def test_inherited_lockout_is_resolved_from_the_new_trucks_defects(org, replacement_truck):
+    [defect_id] = org.manager.list_values("/defects", truckId=replacement_truck["id"])
     org.resolve_defect(defect_id)
     assert not org.is_locked_out()
