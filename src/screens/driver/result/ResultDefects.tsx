@@ -73,7 +73,7 @@ function DefectCard({ session, question, text }: DefectCardProps): ReactElement 
   const navigation = useNavigation<Navigation>();
   const answer = session.answers[question.id];
   const photos = getQuestionPhotos(session, question.id);
-  const isEditable = canAddPhoto(session, question);
+  const isEditable = useResultStatus(session) !== 'released' && canAddPhoto(session, question);
   const tone = question.onNotOk === 'shutdown' ? 'danger' : 'warning';
   return (
     <Card>
