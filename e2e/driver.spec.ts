@@ -4,6 +4,7 @@ import { getData } from '@dev/seeding/apiUser';
 import { DriverPage } from './pages/driverPage';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { startPressCounter } from './support/pressCounter';
 import type { TestOrganisation } from './support/testOrganisation';
 
 type Questions = Parameters<TestOrganisation['createTruckWithChecklist']>[0];
@@ -185,6 +186,20 @@ test('acceptance 10: unlock expiry', async ({ device, organisation }) => {
   await expect(driver.getHeading('Check expired, start again.')).toBeVisible();
   expect(await device.getReceivedCommands(truck.nfcModuleId)).toEqual([]);
   await expect.poll(() => listHistory(organisation)).toMatchObject([{ state: 'abandoned' }]);
+});
+
+test('a clean check takes three presses more than it has questions', async ({
+  device,
+  organisation,
+}) => {
+  const { driver, truck } = await prepareDriver(device, organisation, [{}, {}]);
+  const counter = await startPressCounter(device.page);
+
+  await driver.completeCheck(truck, ['yes', 'yes']);
+  await driver.unlockTruck(truck);
+
+  await expect(driver.getHeading('Truck unlocked')).toBeVisible();
+  expect(await counter.jsonValue()).toEqual({ pressCount: 5 });
 });
 
 test('a double tap answers one question', async ({ device, organisation }) => {

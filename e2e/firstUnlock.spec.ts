@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import type { ChecklistSnapshot, Language } from '@/api/schema';
 import { LANGUAGE_NAMES } from '@/domain/languages';
 
@@ -11,20 +9,12 @@ import { DriverPage } from './pages/driverPage';
 import { FleetPage } from './pages/fleetPage';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { startPressCounter } from './support/pressCounter';
 
 const DRIVER_LANGUAGE: Language = 'pl';
 const MAXIMUM_MANAGER_PRESS_COUNT = 20;
 const CHECKLIST_NAME = 'Electric counterbalance truck';
 const TRUCK = { fleetNumber: 'FL-01', nfcModuleId: 'PM-FL01' };
-
-/** Counts in the browser, so that no page object can hide a press. */
-function startPressCounter(page: Page) {
-  return page.evaluateHandle(() => {
-    const counter = { pressCount: 0 };
-    window.addEventListener('pointerdown', () => (counter.pressCount += 1), { capture: true });
-    return counter;
-  });
-}
 
 function buildUser(displayName: string) {
   return { displayName, email: `${randomUUID()}@example.com`, password: 'test-password' };
