@@ -58,6 +58,8 @@ function allowGeneratedTypes(zone) {
 const barrelImports = [
   ['lucide-react-native', 'lucide-react-native/icons/<name>'],
   ['lucide-react-native/icons', 'lucide-react-native/icons/<name>'],
+  // The root entry re-exports zod's error messages in every language.
+  ['zod', 'zod/v3'],
   ['date-fns', 'date-fns/<function>'],
   ['date-fns/locale', 'date-fns/locale/<code>'],
 ].map(([name, replacement]) => ({

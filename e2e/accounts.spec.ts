@@ -61,17 +61,28 @@ test('sign-up refuses a registered email', async ({ app, organisation }) => {
   await expect(app.getText('There is already an account with this email.')).toBeVisible();
 });
 
-test('a driver joins with a code in lower case with spaces and a dash, and has the trucks offline', async ({
+test('a driver joins with a code in lower case with spaces and a dash', async ({
+  app,
+  organisation,
+}) => {
+  const code = organisation.details.inviteCode.toLowerCase();
+  await app.signUp(buildNewUser());
+
+  await app.joinOrganisation(` ${code.slice(0, 3)} – ${code.slice(3)} `);
+
+  await expect(app.getButton('Start check')).toBeVisible();
+});
+
+test('a driver who has just joined has the trucks offline', async ({
   app,
   device,
   organisation,
 }) => {
   const { truck } = await organisation.createTruckWithChecklist([{}]);
-  const code = organisation.details.inviteCode.toLowerCase();
   await app.signUp(buildNewUser());
   const truckResponse = app.page.waitForResponse(`${API_URL}/trucks`);
 
-  await app.joinOrganisation(` ${code.slice(0, 3)} – ${code.slice(3)} `);
+  await app.joinOrganisation(organisation.details.inviteCode);
 
   await truckResponse;
   await device.setOnline(false);

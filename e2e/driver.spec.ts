@@ -202,6 +202,15 @@ test('a clean check takes three presses more than it has questions', async ({
   expect(await counter.jsonValue()).toEqual({ pressCount: 5 });
 });
 
+test('a long press answers one question', async ({ device, organisation }) => {
+  const { driver, truck } = await prepareDriver(device, organisation, [{}, {}, {}]);
+  await driver.startCheck(truck);
+
+  await driver.getButton('YES').click({ delay: 1200 });
+
+  await expect(driver.getText('2 of 3')).toBeVisible();
+});
+
 test('a double tap answers one question', async ({ device, organisation }) => {
   const { driver, truck } = await prepareDriver(device, organisation, [{}, {}, {}]);
   await driver.startCheck(truck);

@@ -60,7 +60,7 @@ test('a deactivated driver’s phone does not unlock after a pass', async ({
   await managerApp.openMember(organisation.driver);
   await managerApp.changeActivation('deactivate');
   await expect(managerApp.getText('Deactivated')).toBeVisible();
-  // The button is already gone if a background request has met the revocation.
+  // The button is already gone if a background request has received a 401.
   await driverApp
     .getButton('Unlock truck')
     .evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());

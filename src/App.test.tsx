@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
+import { ApiError } from '@/api/apiError';
 import { openDriverHome } from '@/testing/driverSteps';
-import { pressButton } from '@/testing/renderApp';
+import { pressButton, settleApp } from '@/testing/renderApp';
 
 jest.useFakeTimers();
 
@@ -15,6 +17,25 @@ test('unreadable storage is reported, and a restart recovers', async () => {
   await pressButton('Restart');
 
   expect(screen.getByText('Your checklists')).toBeVisible();
+});
+
+test.each<[AppStateStatus, number]>([
+  ['background', 1],
+  ['inactive', 0],
+])('returning from the %s state sends %d waiting results', async (previousState, expectedCount) => {
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  const { api } = await openDriverHome((app) => {
+    app.device.api.refuseCalls('uploadSession', new ApiError(503, null));
+    return app.passCheck();
+  });
+  delete api.handlers.uploadSession;
+
+  for (const state of [previousState, 'active'] as const) {
+    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener(state)));
+  }
+  await settleApp();
+
+  expect(api.sessions.size).toBe(expectedCount);
 });
 
 test('crash reports carry the signed-in user’s ID', async () => {

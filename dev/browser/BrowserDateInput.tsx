@@ -7,7 +7,6 @@ export function BrowserDateInput({
   accessibilityLabel,
   value,
   language,
-  minimumDate = '2000-01-01',
   maximumDate,
   onChange,
 }: DateInputProps): ReactElement {
@@ -20,7 +19,7 @@ export function BrowserDateInput({
       aria-label={accessibilityLabel}
       lang={language}
       value={invalidValue ?? value}
-      min={minimumDate}
+      min="2000-01-01"
       max={maximumDate}
       onChange={({ target }) => {
         setInvalidValue(target.validity.valid ? null : target.value);

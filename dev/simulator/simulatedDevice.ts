@@ -1,7 +1,6 @@
 import { Asset } from 'expo-asset';
 import { createStore } from 'zustand/vanilla';
 
-import type { TagContent } from '@/services/nfc/nfcReader';
 import { AdjustableClock } from '@dev/standIns/adjustableClock';
 import { type CameraPermission, createSimulatedCamera } from '@dev/standIns/camera/simulatedCamera';
 import type { ModuleCommand, ModuleStatus } from '@dev/standIns/nfc/moduleFirmware';
@@ -10,7 +9,6 @@ import { type NfcAvailability, SimulatedNfcReader } from '@dev/standIns/nfc/simu
 import {
   createBlankTag,
   createForeignTag,
-  createPassiveTag,
   type SimulatedTag,
 } from '@dev/standIns/nfc/simulatedTag';
 import {
@@ -85,10 +83,6 @@ export class SimulatedDevice {
 
   tapForeignTag(): Promise<void> {
     return this.tapTag(createForeignTag());
-  }
-
-  tapPassiveTag(content: TagContent): Promise<void> {
-    return this.tapTag(createPassiveTag(content));
   }
 
   isWaitingForTag(): boolean {

@@ -11,11 +11,6 @@ export class InMemoryKeyValueStorage implements KeyValueStorage {
     return [...this.items.keys()];
   }
 
-  async getItem(key: string): Promise<string | null> {
-    this.failures.throwIfFailing('getItem');
-    return this.items.get(key) ?? null;
-  }
-
   async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
     this.failures.throwIfFailing('multiGet');
     return keys.map((key) => [key, this.items.get(key) ?? null]);

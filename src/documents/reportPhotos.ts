@@ -2,7 +2,7 @@ import type { AnswerDetail, PhotoSize } from '@/api/schema';
 
 // A check can have 300 photos, and the print engine holds all of a document's images in memory.
 /** Enough for one photo of each question of the longest checklist. */
-const MAXIMUM_PHOTO_COUNT = 60;
+const MAXIMUM_REPORT_PHOTO_COUNT = 60;
 /** A decoded full-size photo takes about 8 MB, and a thumbnail 0.3 MB. */
 const MAXIMUM_FULL_SIZE_COUNT = 10;
 /** Once the data URIs exceed this many characters, the remaining photos are thumbnails. */
@@ -18,7 +18,7 @@ export async function loadReportPhotos(
 ): Promise<ReportPhotos> {
   const dataUris = new Map<string, string>();
   let totalLength = 0;
-  for (const photoId of listPhotoIdsByPriority(answers).slice(0, MAXIMUM_PHOTO_COUNT)) {
+  for (const photoId of listPhotoIdsByPriority(answers).slice(0, MAXIMUM_REPORT_PHOTO_COUNT)) {
     const isFullSize =
       dataUris.size < MAXIMUM_FULL_SIZE_COUNT && totalLength < FULL_SIZE_LENGTH_LIMIT;
     const dataUri = await downloadPhoto(photoId, isFullSize ? 'full' : 'thumbnail');

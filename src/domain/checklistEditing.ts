@@ -1,7 +1,7 @@
 import type { Checklist, ChecklistStatus, Intensity } from '@/api/schema';
 
-export const MAX_QUESTION_COUNT = 60;
-export const MAX_CHECKLIST_TEXT_LENGTH = 80;
+export const MAXIMUM_QUESTION_COUNT = 60;
+export const MAXIMUM_CHECKLIST_TEXT_LENGTH = 80;
 
 export const INTENSITIES = ['light', 'normal', 'heavy'] as const satisfies Intensity[];
 
@@ -33,13 +33,13 @@ export function removeQuestion(questionIds: readonly string[], questionId: strin
   return questionIds.filter((id) => id !== questionId);
 }
 
-/** Appends the ids that are not present yet. Returns null if they exceed MAX_QUESTION_COUNT. */
+/** Appends the ids that are not present yet. Returns null if they exceed MAXIMUM_QUESTION_COUNT. */
 export function addQuestions(
   questionIds: readonly string[],
   addedIds: readonly string[],
 ): string[] | null {
   const combinedIds = [...new Set([...questionIds, ...addedIds])];
-  return combinedIds.length > MAX_QUESTION_COUNT ? null : combinedIds;
+  return combinedIds.length > MAXIMUM_QUESTION_COUNT ? null : combinedIds;
 }
 
 export type ChecklistAction = 'showQr' | 'duplicate' | 'reassign' | 'withdraw' | 'delete';
@@ -50,7 +50,7 @@ export function getChecklistActions({ status, truckCount }: Checklist): Checklis
   return truckCount > 0 ? ['reassign', 'duplicate'] : ['duplicate'];
 }
 
-/** Shortens `name` where the suffix would exceed MAX_CHECKLIST_TEXT_LENGTH. */
+/** Shortens `name` where the suffix would exceed MAXIMUM_CHECKLIST_TEXT_LENGTH. */
 export function createCopyName(name: string, suffix: string): string {
-  return `${name.slice(0, MAX_CHECKLIST_TEXT_LENGTH - suffix.length - 1)} ${suffix}`;
+  return `${name.slice(0, MAXIMUM_CHECKLIST_TEXT_LENGTH - suffix.length - 1)} ${suffix}`;
 }

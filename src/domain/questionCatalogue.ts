@@ -3,9 +3,9 @@ import type { Language, Question, SnapshotQuestion } from '@/api/schema';
 import { LANGUAGES } from './languages';
 import { matchesSearch } from './textSearch';
 
-export const MIN_QUESTION_LENGTH = 3;
-export const MAX_QUESTION_LENGTH = 200;
-export const MAX_CATEGORY_LENGTH = 40;
+export const MINIMUM_QUESTION_LENGTH = 3;
+export const MAXIMUM_QUESTION_LENGTH = 200;
+export const MAXIMUM_CATEGORY_LENGTH = 40;
 
 type QuestionTexts = SnapshotQuestion['texts'];
 

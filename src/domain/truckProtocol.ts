@@ -1,5 +1,5 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 const UNLOCK_COMMAND_VALIDITY_SECONDS = 600;
 

@@ -35,7 +35,7 @@ export function useQuestionLanguages(): Language[] {
 }
 
 /** Returns a function that gives a question's text in the user's language, or its fallback. */
-export function useQuestionTitle(): (question: Question) => string {
+export function useQuestionTitle(): (question: Pick<Question, 'texts'>) => string {
   const language = useLanguage();
   const languages = useQuestionLanguages();
   return ({ texts }) => getQuestionText(texts, language, languages).text;

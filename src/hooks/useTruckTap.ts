@@ -12,7 +12,7 @@ import {
 
 import { useServices } from './useRuntime';
 
-/** As on iOS. Android would wait for ever, while the refreshed truck status grows old. */
+/** Matches iOS. Android has no timeout, and the refreshed truck status would become stale. */
 const TAP_TIMEOUT_MS = 60_000;
 
 export interface TruckTap {

@@ -28,7 +28,7 @@ export const driverScreens = (
     />
     <Stack.Screen name="TapTruck" component={TapTruckScreen} />
     <Stack.Screen name="LockTruck" component={LockTruckScreen} />
-    {/* A glove brushing the edge must not leave a check. */}
+    {/* An accidental edge swipe must not leave a check. */}
     <Stack.Group screenOptions={{ gestureEnabled: false }}>
       <Stack.Screen name="CheckRunner" component={CheckRunnerScreen} />
       <Stack.Screen name="Result" component={ResultScreen} />

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { StorageError } from '@/domain/storageError';

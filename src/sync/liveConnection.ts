@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/appServices';
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAXIMUM_RECONNECT_DELAY_MS = 30_000;
 /** More than two of the server's heartbeat intervals. */
-const SILENCE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 export interface LiveConnection {
   /** Replaces the connection, which a network change or suspension can break without notice. */
@@ -37,7 +37,7 @@ export function startLiveConnection(
 
   function handleEvent(event: LiveEvent): void {
     failureCount = 0;
-    scheduleReconnect(SILENCE_TIMEOUT_MS);
+    scheduleReconnect(IDLE_TIMEOUT_MS);
     onEvent(event);
   }
 
@@ -59,7 +59,7 @@ export function startLiveConnection(
     const token = await tokenStorage.getToken(credentialId).catch(() => null);
     if (currentAttempt !== attemptNumber) return;
     if (!token) return handleClose(false);
-    scheduleReconnect(SILENCE_TIMEOUT_MS);
+    scheduleReconnect(IDLE_TIMEOUT_MS);
     closeSocket = connectToLiveEvents(token, { onEvent: handleEvent, onClose: handleClose });
   }
 

@@ -138,7 +138,7 @@ describe('no command is written', () => {
 });
 
 describe('confirmation', () => {
-  test('outlasts reads that still return the old content', async () => {
+  test('tolerates stale reads', async () => {
     const { app, sessionId } = await createPass();
 
     expect(await app.unlockTruck(sessionId, { staleReadCount: 5 })).toBe('unlocked');

@@ -26,7 +26,7 @@ export async function unlockTruck(
   if ((await runtime.truckRefresher.refreshTruck(nfcModuleId)) === 'refused') {
     throw new TapFailure('inactive_member');
   }
-  // Spares the driver a tap that is certain to be refused.
+  // Fails before the tap if the unlock would be refused.
   if (!hasPendingUnlockAttempt(getSession(runtime, sessionId), services.clock.getTime())) {
     assertUnlockAllowed(runtime, sessionId, nfcModuleId);
   }

@@ -61,7 +61,8 @@ export async function createOrganisation(
 export async function joinOrganisation(runtime: Runtime, request: OrganisationJoin): Promise<void> {
   const { api, credentialId } = requireUserAccess(runtime);
   try {
-    await applyAccountChanges(runtime, credentialId, await api.joinOrganisation(request));
+    const account = parseResponse(accountSchema, await api.joinOrganisation(request));
+    await applyAccountChanges(runtime, credentialId, account);
   } catch (error) {
     await recoverMembership(runtime, error);
   }

@@ -26,7 +26,7 @@ export async function loadRuntime(services: AppServices): Promise<Runtime> {
   };
 }
 
-/** Starts the background work, and returns the function that stops it for good. */
+/** Starts the background work, and returns the function that stops it permanently. */
 export function startRuntime(runtime: Runtime): () => void {
   const { services, stores } = runtime;
   const unsubscribe = services.connectivity.subscribe((isConnected) => {

@@ -19,9 +19,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Text } from '@/components/ui';
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { colors, radii, spacing } from '@/theme';
 
-import { useBottomPadding } from './ScreenFrame';
+import { PressGuard } from './PressGuard';
 import { hideToast } from './toast';
 
 interface ConfirmOptions {
@@ -108,16 +109,18 @@ function ConfirmDialog({
           </Text>
           <Text color={colors.textSecondary}>{message}</Text>
         </ScrollView>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={() => onAnswer(true)}
-        />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="outline"
-          onPress={() => onAnswer(false)}
-        />
+        <PressGuard>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="outline"
+            onPress={() => onAnswer(false)}
+          />
+        </PressGuard>
       </View>
     </View>
   );

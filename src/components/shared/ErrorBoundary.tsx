@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { colors, spacing } from '@/theme';
 
 import { Logo } from './Logo';
-import { useBottomPadding } from './ScreenFrame';
 
 interface ErrorBoundaryProps {
   onError: (error: Error) => void;

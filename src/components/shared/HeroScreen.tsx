@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient } from '@/components/ui';
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { gradients, radii, spacing, type Tone } from '@/theme';
 
-import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { ScreenFrame } from './ScreenFrame';
 import { useIsScrolled } from './useIsScrolled';
 import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';

@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui';
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { spacing } from '@/theme';
 
 import { StaleDataBanner } from './ErrorState';
 import { ListCell } from './ListCell';
 import { QueryContent, type QueryState } from './QueryContent';
-import { HeaderFrame, ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { HeaderFrame, ScreenFrame } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Gradient, Text, usePulseScale } from '@/components/ui';
-import { colors, radii, shadows, spacing, type Tone, tones } from '@/theme';
+import { colors, radii, shadows, spacing, tones } from '@/theme';
 
 import { useAnnouncement } from './useAnnouncement';
 import { useIsCompact } from './useIsCompact';
@@ -11,25 +11,24 @@ import { useIsCompact } from './useIsCompact';
 interface NfcPromptProps {
   title: string;
   message: string;
-  tone?: Tone;
 }
 
 /** Pulsing rings, shown while the phone waits for a truck's module. */
-export function NfcPrompt({ title, message, tone = 'info' }: NfcPromptProps): ReactElement {
+export function NfcPrompt({ title, message }: NfcPromptProps): ReactElement {
   const isCompact = useIsCompact();
   const scale = usePulseScale(true);
   useAnnouncement(`${title}. ${message}`);
   const diameter = isCompact ? 170 : 300;
   const ringStyle = [
     styles.ring,
-    { backgroundColor: tones[tone].background, transform: [{ scale }] },
+    { backgroundColor: tones.info.background, transform: [{ scale }] },
   ];
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <View aria-hidden style={[styles.centered, getCircleStyle(diameter)]}>
         <Animated.View style={[ringStyle, styles.outerRing, getCircleStyle(diameter)]} />
         <Animated.View style={[ringStyle, getCircleStyle(diameter * 0.75)]} />
-        <Gradient tone={tone} style={[styles.centered, styles.core, getCircleStyle(diameter / 2)]}>
+        <Gradient style={[styles.centered, styles.core, getCircleStyle(diameter / 2)]}>
           <View>
             <SmartphoneNfc size={diameter / 4} color={colors.textInverse} strokeWidth={1.6} />
           </View>

@@ -9,10 +9,10 @@ import { ActivityIndicator, Modal, ScrollView, StyleSheet, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '@/components/ui';
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { colors, spacing } from '@/theme';
 
 import { Photo } from './PhotoThumbnail';
-import { useBottomPadding } from './ScreenFrame';
 
 const MAXIMUM_ZOOM_SCALE = 4;
 

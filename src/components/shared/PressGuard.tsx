@@ -8,13 +8,13 @@ export const PRESS_GUARD_MS = 400;
  * reach the control that has just appeared under the finger.
  */
 export function PressGuard({ children }: { children: ReactNode }): ReactElement {
-  const [isArmed, setIsArmed] = useState(false);
+  const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), PRESS_GUARD_MS);
+    const timer = setTimeout(() => setIsEnabled(true), PRESS_GUARD_MS);
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View collapsable={false} style={[styles.guard, !isArmed && styles.blocked]}>
+    <View collapsable={false} style={[styles.guard, !isEnabled && styles.blocked]}>
       {children}
     </View>
   );

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { colors, spacing } from '@/theme';
 
-import { HeaderFrame, ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { HeaderFrame, ScreenFrame } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useIsScrolled } from './useIsScrolled';
 import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
@@ -49,9 +50,13 @@ export function ScrollScreen({
 }: ScrollScreenProps & { header: ReactNode; contentKey?: string }): ReactElement {
   const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const { isOverflowing, measurementProps } = useScrollOverflow();
-  const { isScrolled, scrollProps } = useIsScrolled(contentKey);
+  const { isScrolled, scrollProps } = useIsScrolled();
   const refreshControl = usePullToRefresh(onRefresh);
   const bottomPadding = useBottomPadding();
+  const resetScroll = useEffectEvent(() => {
+    if (isScrolled) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  });
+  useEffect(() => resetScroll(), [contentKey]);
   return (
     <ScreenFrame
       footer={footer}
@@ -60,7 +65,6 @@ export function ScrollScreen({
     >
       <HeaderFrame hasDivider={variant === 'cards' || isScrolled}>{header}</HeaderFrame>
       <ScrollView
-        key={contentKey}
         {...measurementProps}
         {...scrollProps}
         ref={scrollViewRef}

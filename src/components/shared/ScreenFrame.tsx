@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { colors, spacing } from '@/theme';
 
 import { useScrollOverflow } from './useScrollOverflow';
@@ -54,11 +54,6 @@ interface HeaderFrameProps {
 
 export function HeaderFrame({ hasDivider, children }: HeaderFrameProps): ReactElement {
   return <View style={[styles.header, hasDivider && styles.divided]}>{children}</View>;
-}
-
-/** The space that keeps content clear of the home bar. */
-export function useBottomPadding(): number {
-  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
 }
 
 const styles = StyleSheet.create({

@@ -8,16 +8,14 @@ interface ScrollState {
   scrollProps: Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
 }
 
-/** Whether a scroll view has left its top. A new `contentKey` resets it. */
-export function useIsScrolled(contentKey = ''): ScrollState {
-  const [scrolledKey, setScrolledKey] = useState<string | null>(null);
-  if (scrolledKey !== null && scrolledKey !== contentKey) setScrolledKey(null);
+/** Whether a scroll view has left its top. */
+export function useIsScrolled(): ScrollState {
+  const [isScrolled, setIsScrolled] = useState(false);
   return {
-    isScrolled: scrolledKey !== null,
+    isScrolled,
     scrollProps: {
       scrollEventThrottle: 32,
-      onScroll: (event) =>
-        setScrolledKey(event.nativeEvent.contentOffset.y > spacing.xs ? contentKey : null),
+      onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs),
     },
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone, tones } from '@/theme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 export interface BadgeProps {
@@ -12,11 +13,13 @@ export interface BadgeProps {
   icon?: LucideIcon;
 }
 
-export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
-      {Icon && <Icon size={14} color={foreground} strokeWidth={2.4} style={styles.icon} />}
+      {icon && (
+        <Icon icon={icon} size={14} color={foreground} strokeWidth={2.4} style={styles.icon} />
+      )}
       <Text variant="badge" color={foreground} style={styles.label}>
         {label}
       </Text>

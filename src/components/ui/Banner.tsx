@@ -9,6 +9,7 @@ import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 
 import { heights, radii, spacing, type Tone, tones } from '@/theme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const defaultIcons: Record<Tone, LucideIcon> = {
@@ -34,7 +35,7 @@ export function Banner({
   children,
   title,
   tone = 'info',
-  icon: Icon = defaultIcons[tone],
+  icon = defaultIcons[tone],
   numberOfLines,
   onPress,
 }: BannerProps): ReactElement {
@@ -48,7 +49,7 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: background }];
   const content = (
     <>
-      <Icon size={20} color={foreground} />
+      <Icon icon={icon} size={20} color={foreground} />
       <View style={styles.message}>
         {!!title && (
           <Text variant="bodyStrong" color={foreground}>

@@ -10,6 +10,7 @@ import {
 
 import { colors, heights, radii, shadows, spacing, tones } from '@/theme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface Appearance {
@@ -82,7 +83,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'md',
-  icon: Icon,
+  icon,
   isBusy = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -106,8 +107,8 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={appearance.foreground} />}
-      {!isBusy && Icon && (
-        <Icon size={iconSize} color={appearance.foreground} style={styles.icon} />
+      {!isBusy && icon && (
+        <Icon icon={icon} size={iconSize} color={appearance.foreground} style={styles.icon} />
       )}
       <Text variant={textVariant} color={appearance.foreground} isCentered style={styles.label}>
         {label}

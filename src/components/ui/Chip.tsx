@@ -4,6 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, heights, radii, spacing, tones } from '@/theme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -22,8 +23,8 @@ export function Chip({
   isSelected,
   onPress,
   role = 'radio',
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const color = isSelected ? colors.textInverse : tones.neutral.foreground;
@@ -36,11 +37,11 @@ export function Chip({
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {Icon && <Icon size={16} color={color} />}
+        {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {TrailingIcon && <TrailingIcon size={16} color={color} />}
+        {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
       </View>
     </Pressable>
   );

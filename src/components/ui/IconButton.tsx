@@ -4,6 +4,8 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, heights, radii } from '@/theme';
 
+import { Icon } from './Icon';
+
 const appearances = {
   plain: { icon: colors.text, background: colors.transparent, pressed: colors.divider },
   onGradient: {
@@ -25,7 +27,7 @@ interface IconButtonProps {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   label,
   onPress,
   variant = 'plain',
@@ -44,7 +46,7 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon size={24} color={appearance.icon} />
+      <Icon icon={icon} size={24} color={appearance.icon} />
     </Pressable>
   );
 }

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, type Tone, tones } from '@/theme';
 
+import { Icon } from './Icon';
+
 const sizes = {
   md: { width: 44, borderRadius: radii.input, iconSize: 22 },
   lg: { width: 72, borderRadius: 20, iconSize: 34 },
@@ -16,7 +18,7 @@ interface IconTileProps {
   size?: keyof typeof sizes;
 }
 
-export function IconTile({ icon: Icon, tone = 'info', size = 'md' }: IconTileProps): ReactElement {
+export function IconTile({ icon, tone = 'info', size = 'md' }: IconTileProps): ReactElement {
   const { width, borderRadius, iconSize } = sizes[size];
   const { foreground, background } = tones[tone];
   return (
@@ -24,7 +26,7 @@ export function IconTile({ icon: Icon, tone = 'info', size = 'md' }: IconTilePro
       aria-hidden
       style={[styles.tile, { width, height: width, borderRadius, backgroundColor: background }]}
     >
-      <Icon size={iconSize} color={foreground} />
+      <Icon icon={icon} size={iconSize} color={foreground} />
     </View>
   );
 }

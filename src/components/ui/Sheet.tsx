@@ -9,6 +9,7 @@ import { colors, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { useReducedMotion } from './motion';
 import { Text } from './Text';
+import { useBottomPadding } from './useBottomPadding';
 
 export interface SheetProps {
   title: string;
@@ -26,6 +27,7 @@ export function Sheet({
 }: SheetProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -43,10 +45,7 @@ export function Sheet({
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
-        >
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom }]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}

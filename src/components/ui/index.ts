@@ -16,6 +16,7 @@ export {
   useAnimatedTarget,
   usePulseScale,
   useReducedMotion,
+  useSlideOffset,
 } from './motion';
 export { NumberTile } from './NumberTile';
 export { type Option, OptionRow, OptionSheet } from './OptionSheet';

@@ -33,15 +33,32 @@ export function useAnimatedTarget(targetValue: number, initialValue = targetValu
   const [value] = useState(() => new Animated.Value(isReduced ? targetValue : initialValue));
   useEffect(() => {
     if (isReduced) return value.setValue(targetValue);
-    const animation = Animated.timing(value, {
-      toValue: targetValue,
-      duration: TRANSITION_DURATION_MS,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
+    return startTransition(value, targetValue);
   }, [value, targetValue, isReduced]);
   return value;
+}
+
+/** A value that moves from `offset` to 0 each time `contentKey` changes. */
+export function useSlideOffset(offset: number, contentKey: string): Animated.Value {
+  const isReduced = useReducedMotion();
+  const [value] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    if (isReduced) return value.setValue(0);
+    value.setValue(offset);
+    return startTransition(value, 0);
+  }, [value, offset, contentKey, isReduced]);
+  return value;
+}
+
+/** Returns the function that stops the transition. */
+function startTransition(value: Animated.Value, toValue: number): () => void {
+  const animation = Animated.timing(value, {
+    toValue,
+    duration: TRANSITION_DURATION_MS,
+    useNativeDriver: true,
+  });
+  animation.start();
+  return () => animation.stop();
 }
 
 export function usePulseScale(isActive: boolean): Animated.AnimatedInterpolation<number> {

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { QueryContent } from '@/components/shared/QueryContent';
 import { Screen } from '@/components/shared/Screen';

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { ScrollScreen } from '@/components/shared/Screen';
 import { Banner, Button, FormInput } from '@/components/ui';

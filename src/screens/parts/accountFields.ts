@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { InputProps } from '@/components/ui/Input';
 import { ACCESS_CODE_LENGTH, normalizeAccessCode } from '@/domain/accessCode';
-import { normalizeSingleLine } from '@/domain/singleLineText';
+import { singleLineSchema } from '@/domain/singleLineText';
 
 const MINIMUM_PASSWORD_LENGTH = 8;
 const MAXIMUM_PASSWORD_LENGTH = 128;
@@ -11,7 +11,7 @@ const MAXIMUM_NAME_LENGTH = 80;
 const MAXIMUM_EMAIL_LENGTH = 254;
 
 interface AccountField {
-  schema: z.ZodString;
+  schema: z.ZodType<string>;
   inputProps: Omit<InputProps, 'ref' | 'value'>;
 }
 
@@ -20,12 +20,13 @@ type FieldName =
 
 /** The validation rules, label, keypad and autofill of each field, for all account forms. */
 export function createAccountFields(t: TFunction): Record<FieldName, AccountField> {
-  function createNameSchema(requiredMessage: string): z.ZodString {
-    return z
-      .string()
-      .overwrite(normalizeSingleLine)
-      .min(1, requiredMessage)
-      .max(MAXIMUM_NAME_LENGTH, t('auth.tooLong', { maximum: MAXIMUM_NAME_LENGTH }));
+  function createNameSchema(requiredMessage: string): z.ZodType<string> {
+    return singleLineSchema.pipe(
+      z
+        .string()
+        .min(1, requiredMessage)
+        .max(MAXIMUM_NAME_LENGTH, t('auth.tooLong', { maximum: MAXIMUM_NAME_LENGTH })),
+    );
   }
   // No maxLength on the input, which would truncate a pasted password unnoticed.
   const passwordSchema = z
@@ -83,8 +84,12 @@ export function createAccountFields(t: TFunction): Record<FieldName, AccountFiel
     accessCode: {
       schema: z
         .string()
-        .overwrite(normalizeAccessCode)
-        .length(ACCESS_CODE_LENGTH, t('auth.codeLength', { length: ACCESS_CODE_LENGTH })),
+        .transform(normalizeAccessCode)
+        .pipe(
+          z
+            .string()
+            .length(ACCESS_CODE_LENGTH, t('auth.codeLength', { length: ACCESS_CODE_LENGTH })),
+        ),
       inputProps: {
         label: t('auth.code'),
         placeholder: 'XXXX-XXXX',

@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { useConfirm } from '@/components/shared/ConfirmDialog';
 import { Banner, FormInput } from '@/components/ui';

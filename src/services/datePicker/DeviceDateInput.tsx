@@ -14,7 +14,6 @@ export function DeviceDateInput({
   value,
   formattedValue,
   language,
-  minimumDate,
   maximumDate,
   onChange,
 }: DateInputProps): ReactElement {
@@ -22,7 +21,6 @@ export function DeviceDateInput({
   const pickerProps = {
     mode: 'date' as const,
     value: parseISO(value),
-    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
     onValueChange: (_event: unknown, date: Date) =>
       onChange(formatISO(date, { representation: 'date' })),

@@ -5,7 +5,6 @@ export interface DateInputProps {
   /** `value` as the user's language writes it. */
   formattedValue: string;
   language: string;
-  minimumDate?: string;
   maximumDate?: string;
   onChange: (date: string) => void;
 }

@@ -1,7 +1,6 @@
 /** The part of AsyncStorage that the app uses. Only a write of one key is atomic. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
-  getItem(key: string): Promise<string | null>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

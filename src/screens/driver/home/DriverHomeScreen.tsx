@@ -15,7 +15,7 @@ import { sortOldestFirst } from '@/domain/checkSession';
 import { useAccount } from '@/hooks/useAccount';
 import { useMountEffect } from '@/hooks/useMountEffect';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useDownloadedChecklists, useOwnSessions } from '@/hooks/useSessions';
+import { useDownloadedChecklists, useOwnSessions, useSessionSelector } from '@/hooks/useSessions';
 import type { ScreenProps } from '@/navigation/routes';
 import { synchronizeWithServer } from '@/workflows/runtime';
 
@@ -28,20 +28,25 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
   const runtime = useRuntime();
   const account = useAccount();
   const checklists = useDownloadedChecklists();
-  const [runningCheck] = useOwnSessions((session) => session.state === 'in_progress');
+  // Only the ID, or each answer would render this screen again below the runner.
+  const runningCheckId = useSessionSelector(
+    (sessions) =>
+      sessions.find(({ driverId, state }) => driverId === account?.id && state === 'in_progress')
+        ?.id,
+  );
   const endedChecks = useOwnSessions((session) => session.state !== 'in_progress');
   const lastCheck = sortOldestFirst(endedChecks).pop();
 
   function openCheck(): void {
-    if (runningCheck) navigation.navigate('CheckRunner', { sessionId: runningCheck.id });
+    if (runningCheckId) navigation.navigate('CheckRunner', { sessionId: runningCheckId });
     else navigation.navigate('TapTruck');
   }
   // A killed app resumes its check.
-  useMountEffect(() => runningCheck && openCheck());
+  useMountEffect(() => runningCheckId && openCheck());
 
   const checkAction = {
     icon: Nfc,
-    label: t(runningCheck ? 'driver.home.continueCheck' : 'driver.startCheck'),
+    label: t(runningCheckId ? 'driver.home.continueCheck' : 'driver.startCheck'),
     onPress: openCheck,
   };
   const scanAction = {

@@ -22,7 +22,7 @@ import { addDefectPhoto, removeDefectPhoto } from '@/workflows/checkProgress';
 import { DefectPhotos } from './DefectPhotos';
 import { PhotoCamera } from './PhotoCamera';
 import { useDefectNote } from './useDefectNote';
-import { CameraProblem, CameraRecoveryButton, isCameraUnavailable } from '../parts/Viewfinder';
+import { CameraProblem, CameraRecoveryButton, isCameraUnavailable } from '../parts/CameraProblem';
 
 /** More lines would push the shutter off a short phone's screen. */
 const MAXIMUM_QUESTION_LINE_COUNT = 4;

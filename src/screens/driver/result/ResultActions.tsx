@@ -27,7 +27,12 @@ interface ResultActionsProps {
 }
 
 /** Failures that the rest of the screen already explains, or that need no explanation. */
-const SILENT_FAILURES: TapFailureReason[] = ['cancelled', 'expired', 'locked_out', 'truck_removed'];
+const SUPPRESSED_FAILURES: TapFailureReason[] = [
+  'cancelled',
+  'expired',
+  'locked_out',
+  'truck_removed',
+];
 
 export function ResultActions(props: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +48,7 @@ export function ResultActions(props: ResultActionsProps): ReactElement {
   const isExplained = failure === 'not_confirmed' && props.status === 'unconfirmed';
   return (
     <PressGuard key="actions">
-      {failure && !isExplained && !SILENT_FAILURES.includes(failure) && (
+      {failure && !isExplained && !SUPPRESSED_FAILURES.includes(failure) && (
         <FailureBanner failure={failure} />
       )}
       <MainAction {...props} />

@@ -37,7 +37,7 @@ export function ResultDefects({ session }: { session: CheckSession }): ReactElem
       </Card>
     );
   }
-  const shutdownFirst = [
+  const sortedDefects = [
     ...defects.filter((question) => question.onNotOk === 'shutdown'),
     ...defects.filter((question) => question.onNotOk === 'photo'),
   ];
@@ -50,7 +50,7 @@ export function ResultDefects({ session }: { session: CheckSession }): ReactElem
             : t('driver.result.defectsNoted', { count: defects.length })
         }
       />
-      {shutdownFirst.map((question) => (
+      {sortedDefects.map((question) => (
         <DefectCard
           key={question.id}
           session={session}

@@ -146,6 +146,17 @@ describe('after a pass on a locked-out truck', () => {
 });
 
 describe('after a shutdown', () => {
+  test('lists the failed question with its photo', async () => {
+    await openCheckRunner();
+
+    await pressButtons('NO', 'Add photo');
+    await addPhoto();
+    await pressButton('Done');
+
+    expect(screen.getByText('Does the brake pedal feel firm?')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
+  });
+
   test('claims the lock only after the truck has confirmed it', async () => {
     const device = await openCheckRunner();
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { addPhoto, openCheckRunner, openDriverHome, pressButtons } from '@/testing/driverSteps';
 import { buildSnapshot, MINUTE_MS, mirrorQuestion } from '@/testing/fixtures';
@@ -48,7 +49,47 @@ test('changing a photo answer to OK asks before it deletes the photos', async ()
   expect(photoFiles.photoUris.size).toBe(0);
 });
 
-test('a restart resumes at the same question of the same version', async () => {
+test('a double tap does not confirm the dialog that it opens', async () => {
+  const { photoFiles } = await openCheckRunner();
+  await pressButtons('YES', 'YES');
+  await addPhoto();
+  await pressButton('Back');
+
+  fireEvent.press(screen.getByRole('button', { name: 'NO' }));
+  await advanceTime(150);
+  await pressButton('Change answer');
+
+  expect(photoFiles.photoUris.size).toBe(1);
+});
+
+test('Back opens the previous question with its given answer', async () => {
+  await openCheckRunner();
+
+  await pressButtons('YES', 'Back');
+
+  expect(screen.getByText('Your answer: Yes')).toBeVisible();
+});
+
+if (Platform.OS === 'android') {
+  test('the system back button asks before leaving the check', async () => {
+    await openCheckRunner();
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByText('Leave this check?')).toBeVisible();
+  });
+}
+
+test('a restart resumes at the same question', async () => {
+  const device = await openCheckRunner();
+  await pressButton('YES');
+
+  await restartApp(device);
+
+  expect(screen.getByText('2 of 3')).toBeVisible();
+});
+
+test('a running check keeps its version when a newer one is downloaded', async () => {
   const device = await openCheckRunner();
   await pressButton('YES');
   device.api.snapshots = [buildSnapshot({ version: 2, questions: [mirrorQuestion] })];

@@ -70,7 +70,7 @@ export function QuestionPage({
         {question.mandatory ? (
           <Badge tone="info" label={t('common.mandatory')} />
         ) : (
-          <PressGuard>
+          <PressGuard key={questionId}>
             <Button
               variant="outline"
               size="sm"

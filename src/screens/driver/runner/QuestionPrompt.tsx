@@ -7,7 +7,7 @@ import type { AnswerValue, Language, SnapshotQuestion } from '@/api/schema';
 import { getCategoryIcon, getCategoryLabel } from '@/components/shared/categories';
 import { useAnnouncement } from '@/components/shared/useAnnouncement';
 import { useIsCompact } from '@/components/shared/useIsCompact';
-import { Badge, BadgeRow, IconTile, Text, useAnimatedTarget } from '@/components/ui';
+import { Badge, BadgeRow, IconTile, Text, useSlideOffset } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/domain/languages';
 import { getQuestionText } from '@/domain/questionText';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -33,7 +33,7 @@ export function QuestionPrompt({
   const isCompact = useIsCompact();
   const driverLanguage = useLanguage();
   const { text, language } = getQuestionText(question.texts, driverLanguage, languages);
-  const translateX = useAnimatedTarget(0, spacing.lg);
+  const translateX = useSlideOffset(spacing.lg, question.id);
   useAnnouncement(`${progress}. ${text}`);
 
   return (

@@ -40,7 +40,7 @@ export function ScanChecklistScreen({
   });
   useMountEffect(() => linkedToken && download.mutate(linkedToken));
 
-  function scanAgain(): void {
+  function restartScan(): void {
     navigation.setParams({ qrToken: undefined });
     download.reset();
   }
@@ -69,7 +69,7 @@ export function ScanChecklistScreen({
               size="lg"
               icon={ScanLine}
               label={t('driver.scan.scanAgain')}
-              onPress={scanAgain}
+              onPress={restartScan}
             />
           ) : (
             <Button

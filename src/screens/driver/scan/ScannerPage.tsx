@@ -11,13 +11,8 @@ import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useServices } from '@/hooks/useRuntime';
 import { colors, spacing } from '@/theme';
 
-import {
-  CameraProblem,
-  CameraRecoveryButton,
-  isCameraUnavailable,
-  TorchButton,
-  Viewfinder,
-} from '../parts/Viewfinder';
+import { CameraProblem, CameraRecoveryButton, isCameraUnavailable } from '../parts/CameraProblem';
+import { TorchButton, Viewfinder } from '../parts/Viewfinder';
 
 const BRACKET_CORNERS =
   'M2 20V10a8 8 0 0 1 8-8h10 M80 2h10a8 8 0 0 1 8 8v10 M98 80v10a8 8 0 0 1-8 8H80 M20 98H10a8 8 0 0 1-8-8V80';

@@ -9,7 +9,7 @@ import type { Checklist } from '@/api/schema';
 import { Screen } from '@/components/shared/Screen';
 import { SegmentedField } from '@/components/shared/SegmentedField';
 import { Banner, Button, FormInput } from '@/components/ui';
-import { canPublish, INTENSITIES, MAX_CHECKLIST_TEXT_LENGTH } from '@/domain/checklistEditing';
+import { canPublish, INTENSITIES, MAXIMUM_CHECKLIST_TEXT_LENGTH } from '@/domain/checklistEditing';
 import type { Navigation } from '@/navigation/routes';
 
 import { buttonRowStyles } from './buttonRowStyles';
@@ -95,7 +95,7 @@ export function ChecklistForm({
         name="name"
         label={t('catalogue.checklistEditor.name')}
         placeholder={t('catalogue.checklistEditor.namePlaceholder')}
-        maxLength={MAX_CHECKLIST_TEXT_LENGTH}
+        maxLength={MAXIMUM_CHECKLIST_TEXT_LENGTH}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('area')}
@@ -105,7 +105,7 @@ export function ChecklistForm({
         name="area"
         label={t('catalogue.checklistEditor.area')}
         placeholder={t('catalogue.checklistEditor.areaPlaceholder')}
-        maxLength={MAX_CHECKLIST_TEXT_LENGTH}
+        maxLength={MAXIMUM_CHECKLIST_TEXT_LENGTH}
         returnKeyType="done"
       />
       <SegmentedField

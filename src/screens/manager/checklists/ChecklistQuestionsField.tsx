@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChecklistCreate } from '@/api/schema';
 import { QueryContent } from '@/components/shared/QueryContent';
 import { Button, Caption, FieldError, ListCard, ListRow, Text } from '@/components/ui';
-import { MAX_QUESTION_COUNT } from '@/domain/checklistEditing';
+import { MAXIMUM_QUESTION_COUNT } from '@/domain/checklistEditing';
 import { useQuestions } from '@/hooks/useQuestions';
 import type { Navigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -43,7 +43,7 @@ export function ChecklistQuestionsField({
           <Caption>
             {t('catalogue.checklistEditor.questionTotal', {
               total: questionIds.length,
-              maximum: MAX_QUESTION_COUNT,
+              maximum: MAXIMUM_QUESTION_COUNT,
             })}
           </Caption>
         </View>

@@ -9,7 +9,7 @@ import { ListScreen } from '@/components/shared/ListScreen';
 import { showToast } from '@/components/shared/toast';
 import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
 import { Button, IconButton } from '@/components/ui';
-import { addQuestions, MAX_QUESTION_COUNT, removeQuestion } from '@/domain/checklistEditing';
+import { addQuestions, MAXIMUM_QUESTION_COUNT, removeQuestion } from '@/domain/checklistEditing';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { buttonRowStyles } from './buttonRowStyles';
@@ -29,7 +29,7 @@ export function QuestionPickerScreen({
   const allowLeaving = useUnsavedChangesGuard(questionIds.join() !== initialIds.join());
 
   function showLimitWarning(): void {
-    showToast(t('catalogue.picker.limitReached', { maximum: MAX_QUESTION_COUNT }), 'warning');
+    showToast(t('catalogue.picker.limitReached', { maximum: MAXIMUM_QUESTION_COUNT }), 'warning');
   }
 
   function selectQuestions(addedIds: string[]): void {
@@ -44,7 +44,7 @@ export function QuestionPickerScreen({
   }
 
   function writeQuestion(): void {
-    if (questionIds.length === MAX_QUESTION_COUNT) return showLimitWarning();
+    if (questionIds.length === MAXIMUM_QUESTION_COUNT) return showLimitWarning();
     navigation.navigate('QuestionEditor', {
       initialCategory: list.selectedCategory,
       pickerQuestionIds: questionIds,

@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { Checklist, ChecklistCreate } from '@/api/schema';
 import { showToast } from '@/components/shared/toast';
 import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
 import { canPublish, INTENSITIES } from '@/domain/checklistEditing';
-import { normalizeSingleLine } from '@/domain/singleLineText';
+import { singleLineSchema } from '@/domain/singleLineText';
 import { usePublishChecklist, useSaveChecklist } from '@/hooks/useChecklists';
 import { useServerFormErrors } from '@/hooks/useServerFormErrors';
 import type { Navigation } from '@/navigation/routes';
@@ -29,11 +29,10 @@ interface ChecklistFormState {
 const EMPTY_VALUES: ChecklistCreate = { name: '', area: '', intensity: 'normal', questionIds: [] };
 
 /** The inputs' `maxLength` and the question picker enforce the upper limits. */
-function createChecklistSchema(t: TFunction): z.ZodType<ChecklistCreate, ChecklistCreate> {
-  const singleLine = z.string().overwrite(normalizeSingleLine);
+function createChecklistSchema(t: TFunction): z.ZodType<ChecklistCreate> {
   return z.object({
-    name: singleLine.min(1, t('catalogue.checklistEditor.nameRequired')),
-    area: singleLine,
+    name: singleLineSchema.pipe(z.string().min(1, t('catalogue.checklistEditor.nameRequired'))),
+    area: singleLineSchema,
     intensity: z.enum(INTENSITIES),
     questionIds: z.array(z.string()).min(1, t('errors.checklist_empty')),
   });

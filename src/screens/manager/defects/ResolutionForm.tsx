@@ -5,7 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { Defect } from '@/api/schema';
 import { StaleDataBanner } from '@/components/shared/ErrorState';
@@ -20,7 +20,7 @@ import { AnsweredQuestion } from '@/screens/manager/parts/AnsweredQuestion';
 
 import { RelatedReports } from './RelatedReports';
 
-const MAXIMUM_NOTE_LENGTH = 500;
+const MAXIMUM_RESOLUTION_NOTE_LENGTH = 500;
 
 const effectAppearances = {
   released: { icon: LockOpen, tone: 'warning' },
@@ -103,7 +103,7 @@ export function ResolutionForm({ defect, query, onResolved }: ResolutionFormProp
         name="note"
         label={t('fleet.resolve.note')}
         placeholder={t('fleet.resolve.notePlaceholder')}
-        maxLength={MAXIMUM_NOTE_LENGTH}
+        maxLength={MAXIMUM_RESOLUTION_NOTE_LENGTH}
         multiline
         hasCounter
       />

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AnswerValue, Defect } from '@/api/schema';
 import { Text } from '@/components/ui';
-import { getQuestionText } from '@/domain/questionText';
-import { useAccount } from '@/hooks/useAccount';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useQuestionTitle } from '@/hooks/useQuestions';
 
 interface AnsweredQuestionProps {
   texts: Defect['texts'];
@@ -14,8 +12,7 @@ interface AnsweredQuestionProps {
 
 export function AnsweredQuestion({ texts, answer }: AnsweredQuestionProps): ReactElement {
   const { t } = useTranslation();
-  const languages = useAccount()?.organisation?.languages ?? [];
-  const { text } = getQuestionText(texts, useLanguage(), languages);
+  const text = useQuestionTitle()({ texts });
   return (
     <Text>
       {text} {answer && <Text variant="bodyStrong">{t(`common.${answer}`)}</Text>}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { QuestionCreate } from '@/api/schema';
 import { Input, SelectField } from '@/components/ui';
-import { MAX_CATEGORY_LENGTH } from '@/domain/questionCatalogue';
+import { MAXIMUM_CATEGORY_LENGTH } from '@/domain/questionCatalogue';
 
 import { getCategoryOptions } from './categoryOptions';
 
@@ -47,7 +47,7 @@ export function CategoryField({ control, categories }: CategoryFieldProps): Reac
           label={t('catalogue.questionEditor.categoryName')}
           value={value}
           error={error?.message}
-          maxLength={MAX_CATEGORY_LENGTH}
+          maxLength={MAXIMUM_CATEGORY_LENGTH}
           returnKeyType="done"
           onChangeText={onChange}
           onBlur={onBlur}

@@ -10,7 +10,7 @@ import {
   getEditableLanguages,
   getInitialLanguage,
   getMissingLanguages,
-  MAX_QUESTION_LENGTH,
+  MAXIMUM_QUESTION_LENGTH,
 } from '@/domain/questionCatalogue';
 import { useQuestionLanguages } from '@/hooks/useQuestions';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -82,7 +82,7 @@ export function QuestionTextsField({
         value={texts[selectedLanguage] ?? ''}
         hint={getHint()}
         error={getError()}
-        maxLength={MAX_QUESTION_LENGTH}
+        maxLength={MAXIMUM_QUESTION_LENGTH}
         hasCounter
         multiline
         returnKeyType="done"

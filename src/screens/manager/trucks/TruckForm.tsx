@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { Truck } from '@/api/schema';
 import { Screen } from '@/components/shared/Screen';
@@ -38,7 +38,8 @@ export function TruckForm({ navigation, route, truck, otherTrucks }: TruckFormPr
       .superRefine((moduleId, context) => {
         const owner = otherTrucks.find(({ nfcModuleId }) => nfcModuleId === moduleId);
         if (!owner) return;
-        context.addIssue(t('fleet.editor.moduleTaken', { fleetNumber: owner.fleetNumber }));
+        const message = t('fleet.editor.moduleTaken', { fleetNumber: owner.fleetNumber });
+        context.addIssue({ code: 'custom', message });
       }),
     checklistId: z.string().nullable(),
   });
