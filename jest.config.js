@@ -41,4 +41,6 @@ module.exports = {
   ],
   // With an empty cache, the first render of a file also transpiles React Native's lazy modules.
   testTimeout: 60_000,
+  // On two cores, Jest would otherwise load every file into one process.
+  workerIdleMemoryLimit: '1500MB',
 };
