@@ -1,8 +1,7 @@
 import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { useForegroundEffect } from './useForegroundEffect';
-import { useRuntime } from './useRuntime';
+import { useResumeEffect } from './useResumeEffect';
 
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -20,17 +19,8 @@ function createQueryClient(): QueryClient {
 
 /** Mount it anew for each sign-in, so that no user sees the previous one's data. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
-  const { network } = useRuntime().stores;
   const [queryClient] = useState(createQueryClient);
-  useForegroundEffect(() => void queryClient.invalidateQueries());
-  useEffect(() => {
-    const unsubscribe = network.subscribe(({ isConnected }, previous) => {
-      if (isConnected && !previous.isConnected) void queryClient.invalidateQueries();
-    });
-    return () => {
-      unsubscribe();
-      queryClient.clear();
-    };
-  }, [network, queryClient]);
+  useResumeEffect(() => void queryClient.invalidateQueries());
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

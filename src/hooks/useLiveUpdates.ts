@@ -8,7 +8,7 @@ import { type LiveConnection, startLiveConnection } from '@/sync/liveConnection'
 import { type Runtime, synchronizeWithServer } from '@/workflows/runtime';
 
 import { useAccountState } from './useAccount';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useResumeEffect } from './useResumeEffect';
 import { useRuntime } from './useRuntime';
 
 /** A shift change brings several checks a second. */
@@ -31,18 +31,14 @@ export function useLiveUpdates(onLockOut: (event: LockoutEvent) => void): void {
       refreshData(event);
       if (event.type === 'truck_locked_out') reportLockOut(event);
     });
-    const unsubscribe = runtime.stores.network.subscribe(({ isConnected }, previous) => {
-      if (isConnected && !previous.isConnected) connection.reconnectNow();
-    });
     connectionRef.current = connection;
     return () => {
       connectionRef.current = null;
-      unsubscribe();
       connection.stopConnection();
     };
   }, [runtime, queryClient, credentialId]);
 
-  useForegroundEffect(() => connectionRef.current?.reconnectNow());
+  useResumeEffect(() => connectionRef.current?.reconnectNow());
 }
 
 function createRefresher(runtime: Runtime, queryClient: QueryClient): (event: LiveEvent) => void {
