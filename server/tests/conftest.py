@@ -4,31 +4,19 @@ from uuid import uuid4
 import pytest
 from anyio import to_thread
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
 
-from prelift.core.settings import DatabaseSettings, Settings
+from prelift.core.settings import Settings
 from prelift.main import create_app
-from tests.support.database import execute_sql, migrate_database
+from tests.support.database import create_temporary_database, execute_sql, migrate_database
 from tests.support.mail import SmtpServer
 from tests.support.organisation import OrganisationFixture
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A migrated database of this run's own, on the server that DATABASE_URL names."""
-    server_url = make_url(DatabaseSettings().database_url)
-    database_name = f"prelift_test_{uuid4().hex}"
-    maintenance_url, test_url = (
-        server_url.set(database=name).render_as_string(hide_password=False)
-        for name in ("postgres", database_name)
-    )
-    execute_sql(maintenance_url, f"CREATE DATABASE {database_name}")
-    try:
-        execute_sql(maintenance_url, f"ALTER DATABASE {database_name} SET synchronous_commit = off")
-        migrate_database(test_url)
-        yield test_url
-    finally:
-        execute_sql(maintenance_url, f"DROP DATABASE {database_name} WITH (FORCE)")
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
 
 
 @pytest.fixture(scope="session")

@@ -37,6 +37,7 @@ ROUTES = [
     Route("GET", "/me", USER),
     Route("PATCH", "/me", USER),
     Route("POST", "/me/delete", USER),
+    Route("POST", "/me/leave-organisation", USER),
     Route("GET", "/me/defect-mail", MANAGER),
     Route("PUT", "/me/defect-mail", MANAGER),
     Route("POST", "/orgs", USER),

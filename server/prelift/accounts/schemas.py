@@ -27,3 +27,7 @@ class AccountUpdate(Schema):
 
 class AccountDelete(Schema):
     password: CurrentPassword
+
+
+class OrganisationLeave(Schema):
+    password: CurrentPassword

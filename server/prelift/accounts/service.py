@@ -1,16 +1,17 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.accounts.schemas import Account, AccountUpdate, Membership
 from prelift.auth.service import confirm_password, lock_credential
 from prelift.auth.tokens import UnauthenticatedError
 from prelift.core.enums import Language
+from prelift.core.errors import ApiError, ErrorCode
 from prelift.live.publishing import publish_access_change, publish_to_managers
 from prelift.live.schemas import MEMBERS_CHANGED
-from prelift.members.service import leave_organisation
-from prelift.models import CredentialRow, MemberRow, OrganisationRow, UserRow
+from prelift.members.service import end_membership
+from prelift.models import CredentialRow, DepartureRow, MemberRow, OrganisationRow, UserRow
 from prelift.organisations.schemas import OrganisationSummary
 
 
@@ -52,6 +53,35 @@ async def update_account(database: AsyncSession, user_id: UUID, changes: Account
 
 async def delete_account(database: AsyncSession, user_id: UUID, password: str) -> None:
     credential = await confirm_password(database, user_id, password, "password")
-    await leave_organisation(database, user_id)
-    await database.delete(await lock_credential(database, credential))
-    await publish_access_change(database, user_id)
+    await end_membership(database, user_id)
+    await _delete_credential(database, credential)
+
+
+async def leave_organisation(database: AsyncSession, user_id: UUID, password: str) -> UUID:
+    """Move the sign-in data to a new user without a membership, and return that user's id.
+
+    The organisation keeps `user_id`, as after a deletion. No check, pass, token or reset code
+    of `user_id` can therefore reach the next organisation, on any phone.
+    """
+    credential = await confirm_password(database, user_id, password, "password")
+    departure = await end_membership(database, user_id)
+    if departure is None:
+        raise ApiError(403, ErrorCode.MEMBERSHIP_REQUIRED, "The user has no organisation")
+    await _delete_credential(database, credential)
+    await database.merge(departure)
+
+    user = await database.get_one(UserRow, user_id)
+    new_user = UserRow(display_name=user.display_name, language=user.language)
+    database.add(new_user)
+    await database.flush()
+    database.add(CredentialRow(**credential.model_dump(exclude={"user_id"}), user_id=new_user.id))
+    await database.exec(
+        update(DepartureRow).where(col(DepartureRow.user_id) == user_id).values(user_id=new_user.id)
+    )
+    return new_user.id
+
+
+async def _delete_credential(database: AsyncSession, verified: CredentialRow) -> None:
+    """Delete the sign-in data with its tokens and reset codes, and close its sockets."""
+    await database.delete(await lock_credential(database, verified))
+    await publish_access_change(database, verified.user_id)

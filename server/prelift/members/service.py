@@ -14,7 +14,7 @@ from prelift.live.publishing import publish_access_change, publish_to_managers
 from prelift.live.schemas import MEMBERS_CHANGED
 from prelift.members.queries import IS_ACTIVE, IS_ACTIVE_MANAGER, get_member, has_member
 from prelift.members.schemas import Member, MemberUpdate
-from prelift.models import CredentialRow, MemberRow, TokenRow
+from prelift.models import CredentialRow, DepartureRow, MemberRow, TokenRow
 from prelift.organisations.scope import lock_organisation
 from prelift.password_reset.schemas import ResetCode
 from prelift.password_reset.service import create_reset_code, revoke_manager_codes
@@ -32,7 +32,9 @@ async def update_member(
     await _lock_as_manager(database, manager)
     previous = await get_member(database, manager, user_id)
     if previous.email is None:
-        raise ConflictError(ErrorCode.ACCOUNT_DELETED, f"The account of {user_id} is deleted")
+        raise ConflictError(
+            ErrorCode.ACCOUNT_DELETED, f"Member {user_id} has left or deleted the account"
+        )
 
     row = await database.get_one(MemberRow, user_id)
     row.sqlmodel_update(changes.model_dump(exclude_none=True))
@@ -52,19 +54,26 @@ async def update_member(
     return await get_member(database, manager, user_id)
 
 
-async def leave_organisation(database: AsyncSession, user_id: UUID) -> None:
+async def end_membership(database: AsyncSession, user_id: UUID) -> DepartureRow | None:
     """Deactivate the user's membership, if any. The last manager can leave only as last member."""
     row = await database.get(MemberRow, user_id)
     if row is None:
-        return
+        return None
     await lock_organisation(database, row.org_id)
     await database.refresh(row)
+    departure = DepartureRow(
+        user_id=user_id,
+        org_id=row.org_id,
+        was_active=row.active,
+        was_manager=row.role is Role.MANAGER or row.demoted,
+    )
     row.active = False
     await database.flush()
     has_manager = await has_member(database, row.org_id, IS_ACTIVE_MANAGER)
     if not has_manager and await has_member(database, row.org_id, IS_ACTIVE):
         raise LastManagerError
     await publish_to_managers(database, row.org_id, MEMBERS_CHANGED)
+    return departure
 
 
 async def issue_reset_code(

@@ -5,7 +5,7 @@ from prelift.models.check_session import AnswerRow, CheckSessionRow, PhotoRow
 from prelift.models.checklist import ChecklistRow, SnapshotRow
 from prelift.models.defect import IS_OPEN_DEFECT, DefectRow
 from prelift.models.defect_mail import OutboxRow
-from prelift.models.organisation import MemberRow, OrganisationRow
+from prelift.models.organisation import DepartureRow, MemberRow, OrganisationRow
 from prelift.models.question import QuestionRow
 from prelift.models.rate_limit import RateLimitRow
 from prelift.models.truck import TruckRow
@@ -18,6 +18,7 @@ __all__ = [
     "ChecklistRow",
     "CredentialRow",
     "DefectRow",
+    "DepartureRow",
     "MemberRow",
     "OrganisationRow",
     "OutboxRow",

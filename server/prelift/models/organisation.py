@@ -33,3 +33,16 @@ class MemberRow(SQLModel, table=True):
     defect_mail_preference: DefectMailPreference = Field(
         default=DefectMailPreference.LOCKOUTS, sa_type=create_enum_type(DefectMailPreference)
     )
+
+
+class DepartureRow(SQLModel, table=True):
+    """An account's standing when it last left an organisation. Joining again restores it."""
+
+    __tablename__ = "departures"
+
+    # The account's current user, not the one that stayed in the organisation.
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id")
+    org_id: UUID = Field(primary_key=True, foreign_key="organisations.id")
+    was_active: bool
+    # True if the account ever had the manager role there.
+    was_manager: bool

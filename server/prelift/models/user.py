@@ -9,7 +9,10 @@ from prelift.models.base import create_enum_type
 
 
 class UserRow(SQLModel, table=True):
-    """The person that checks and resolutions name. It outlives the sign-in data."""
+    """The person that checks and resolutions name. It outlives the sign-in data.
+
+    A user never changes organisation: leaving moves the sign-in data to a new user.
+    """
 
     __tablename__ = "users"
 

@@ -31,7 +31,7 @@ async def create_organisation(
 async def join_organisation(
     body: OrganisationJoin, identity: CurrentUser, database: Database
 ) -> Account:
-    """Join an organisation as a driver."""
+    """Join an organisation as a driver. Whoever left it while deactivated stays deactivated."""
     await service.join_organisation(database, identity.user_id, body.invite_code)
     await database.commit()
     return await get_account(database, identity.user_id)

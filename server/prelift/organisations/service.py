@@ -10,7 +10,7 @@ from prelift.core.errors import ApiError, ConflictError, ErrorCode
 from prelift.live.publishing import publish_to_managers, publish_to_members
 from prelift.live.schemas import MEMBERS_CHANGED, RESYNC
 from prelift.members.queries import IS_ACTIVE_MANAGER, has_member
-from prelift.models import MemberRow, OrganisationRow
+from prelift.models import DepartureRow, MemberRow, OrganisationRow
 from prelift.organisations.limits import require_capacity
 from prelift.organisations.schemas import Organisation, OrganisationCreate, OrganisationUpdate
 from prelift.organisations.scope import lock_organisation
@@ -27,7 +27,9 @@ async def create_organisation(
     organisation = OrganisationRow(**request.model_dump(), invite_code=generate_code())
     database.add(organisation)
     await database.flush()
-    await _add_member(database, user_id, organisation.id, Role.MANAGER)
+    await _add_member(
+        database, MemberRow(user_id=user_id, org_id=organisation.id, role=Role.MANAGER)
+    )
     return Organisation.model_validate(organisation)
 
 
@@ -60,12 +62,17 @@ async def join_organisation(database: AsyncSession, user_id: UUID, invite_code: 
     if org_id is None or not await has_member(database, org_id, IS_ACTIVE_MANAGER):
         raise ApiError(404, ErrorCode.INVITE_CODE_INVALID, "inviteCode is unknown", ["inviteCode"])
     await require_capacity(database, MemberRow, org_id)
-    await _add_member(database, user_id, org_id, Role.DRIVER)
+    member = MemberRow(user_id=user_id, org_id=org_id, role=Role.DRIVER)
+    # Leaving and joining again must lift neither a deactivation nor the reset code guard.
+    if departure := await database.get(DepartureRow, (user_id, org_id)):
+        member.active = departure.was_active
+        member.demoted = departure.was_manager
+    await _add_member(database, member)
     await publish_to_managers(database, org_id, MEMBERS_CHANGED)
 
 
-async def _add_member(database: AsyncSession, user_id: UUID, org_id: UUID, role: Role) -> None:
-    database.add(MemberRow(user_id=user_id, org_id=org_id, role=role))
+async def _add_member(database: AsyncSession, member: MemberRow) -> None:
+    database.add(member)
     already_member = ConflictError(ErrorCode.ALREADY_MEMBER, "The user already has a membership")
     with translate_violations({"pk_members": already_member}):
         await database.flush()

@@ -136,6 +136,7 @@ def test_role_change_applies_to_an_open_socket(org, subscribe_user):
         ("/auth/sign-out", None),
         ("/auth/change-password", {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}),
         ("/me/delete", {"password": PASSWORD}),
+        ("/me/leave-organisation", {"password": PASSWORD}),
     ],
 )
 def test_revoked_token_closes_its_socket(org, subscribe_user, path, body):

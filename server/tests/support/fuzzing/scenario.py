@@ -55,6 +55,8 @@ class Scenario:
         ]
 
     def get_caller(self, operation):
+        if operation.id == "leaveOrganisation":
+            return self._org.add_driver()
         if operation.id in _SINGLE_USE_OPERATIONS:
             return create_user(self._org.client)
         return self._org.manager
