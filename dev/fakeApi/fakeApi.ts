@@ -112,6 +112,17 @@ export class FakeApi {
       },
       signOut: async () => undefined,
       getAccount: async () => getAccount(),
+      leaveOrganisation: async () => {
+        const previous = getAccount();
+        const id = `${previous.id}-left`;
+        this.accounts = this.accounts.map((account) =>
+          account === previous ? { ...account, id, membership: null, organisation: null } : account,
+        );
+        this.userIdsByToken.forEach((ownerId, token) => {
+          if (ownerId === previous.id) this.userIdsByToken.delete(token);
+        });
+        return this.issueToken(id);
+      },
       updateAccount: async (update) => Object.assign(getAccount(), update),
       listTrucks: async () => ({ items: this.trucks }),
       getTruckByModule: async (moduleId) =>

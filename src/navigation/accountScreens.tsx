@@ -12,6 +12,7 @@ import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { ChangeNameScreen } from '@/screens/settings/ChangeNameScreen';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { LeaveOrganisationScreen } from '@/screens/settings/LeaveOrganisationScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { Stack } from './Stack';
@@ -29,6 +30,7 @@ export type AccountRoutes = {
   Settings: undefined;
   ChangeName: undefined;
   ChangePassword: undefined;
+  LeaveOrganisation: undefined;
   DeleteAccount: undefined;
   Team: undefined;
   Member: { memberId: string };
@@ -69,6 +71,7 @@ export const settingsScreens = (
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="ChangeName" component={ChangeNameScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="LeaveOrganisation" component={LeaveOrganisationScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

@@ -1,12 +1,12 @@
 import type { ApiClient } from '@/api/apiClient';
 import { ApiError, NetworkError } from '@/api/apiError';
-import type { AccountDelete, PasswordChange } from '@/api/schema';
+import type { AccountDelete, OrganisationLeave, PasswordChange } from '@/api/schema';
 import { hasPendingUpload } from '@/domain/sessionUpload';
 import { accountSchema } from '@/store/accountStore';
-import { getApiClient, updateCachedAccount } from '@/sync/credentials';
+import { getApiClient, removeCredential, updateCachedAccount } from '@/sync/credentials';
 import { parseResponse } from '@/sync/parseResponse';
 
-import { cancelOpenChecks, signOut } from './authentication';
+import { cancelOpenChecks, signInWithToken, signOut } from './authentication';
 import { type Runtime, synchronizeWithServer } from './runtime';
 
 interface UserAccess {
@@ -31,23 +31,33 @@ export async function changeName(runtime: Runtime, name: string): Promise<void> 
   await updateCachedAccount(runtime, credentialId, (account) => ({ ...account, displayName }));
 }
 
-/** The new token keeps the credential ID, so that the navigation does not remount. */
-export async function changePassword(runtime: Runtime, request: PasswordChange): Promise<void> {
-  const { api, credentialId } = requireUserAccess(runtime);
-  const { tokenStorage } = runtime.services;
+/** Until `operation` has stored the new token, a 401 on the old one signs nobody out. */
+async function runTokenReplacement(
+  runtime: Runtime,
+  credentialId: string,
+  operation: () => Promise<void>,
+): Promise<void> {
   const { replacedTokens } = runtime.stores;
-  const oldToken = await tokenStorage.getToken(credentialId);
+  const oldToken = await runtime.services.tokenStorage.getToken(credentialId);
   // Added before the request, because another request's 401 can arrive before its response.
   replacedTokens.add(oldToken);
   try {
-    const { token } = await api.changePassword(request);
-    await tokenStorage.setToken(credentialId, token);
+    await operation();
   } catch (error) {
     replacedTokens.delete(oldToken);
     throw error;
   } finally {
     void synchronizeWithServer(runtime);
   }
+}
+
+/** The new token keeps the credential ID, so that the navigation does not remount. */
+export async function changePassword(runtime: Runtime, request: PasswordChange): Promise<void> {
+  const { api, credentialId } = requireUserAccess(runtime);
+  await runTokenReplacement(runtime, credentialId, async () => {
+    const { token } = await api.changePassword(request);
+    await runtime.services.tokenStorage.setToken(credentialId, token);
+  });
 }
 
 /** Results that the server refused stay on the phone, where a manager can send them. */
@@ -65,4 +75,22 @@ export async function deleteAccount(runtime: Runtime, request: AccountDelete): P
   await sendOwnResults(runtime, userId);
   await api.deleteAccount(request);
   await signOut(runtime);
+}
+
+/**
+ * The account continues under a new user ID. Checks that remain on any phone keep the old one, so
+ * they unlock nothing, and only a manager of their organisation can send them.
+ */
+export async function leaveOrganisation(
+  runtime: Runtime,
+  request: OrganisationLeave,
+): Promise<void> {
+  const { api, credentialId, userId } = requireUserAccess(runtime);
+  await sendOwnResults(runtime, userId);
+  await runTokenReplacement(runtime, credentialId, async () => {
+    const { token } = await api.leaveOrganisation(request);
+    // The user can have signed out and handed the phone on during the request.
+    if (runtime.stores.account.getAccount()?.id === userId) await signInWithToken(runtime, token);
+    await removeCredential(runtime, credentialId);
+  });
 }

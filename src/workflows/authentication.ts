@@ -22,7 +22,7 @@ export async function resetPassword(runtime: Runtime, request: PasswordReset): P
   await signInWithToken(runtime, token);
 }
 
-async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
+export async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
   const { services, stores } = runtime;
   const credential = { getToken: async () => token, onUnauthorized: () => undefined };
   const response = await services.createApiClient(credential).getAccount();

@@ -7,6 +7,7 @@ import type {
   AuthToken,
   DefectMailSettings,
   DefectMailUpdate,
+  OrganisationLeave,
   PasswordChange,
   PasswordReset,
   ResetCodeRequest,
@@ -24,6 +25,7 @@ export interface AccountApi {
   changePassword(request: PasswordChange): Promise<AuthToken>;
   getAccount(): Promise<Account>;
   updateAccount(update: AccountUpdate): Promise<Account>;
+  leaveOrganisation(request: OrganisationLeave): Promise<AuthToken>;
   deleteAccount(request: AccountDelete): Promise<void>;
   getDefectMailSettings(): Promise<DefectMailSettings>;
   updateDefectMailSettings(update: DefectMailUpdate): Promise<DefectMailSettings>;
@@ -43,6 +45,8 @@ export function createAccountApi(http: HttpClient): AccountApi {
       http.sendRequest({ method: 'POST', url: '/auth/change-password', data }),
     getAccount: () => http.sendRequest({ url: '/me' }),
     updateAccount: (data) => http.sendRequest({ method: 'PATCH', url: '/me', data }),
+    leaveOrganisation: (data) =>
+      http.sendRequest({ method: 'POST', url: '/me/leave-organisation', data }),
     deleteAccount: (data) => http.sendRequest({ method: 'POST', url: '/me/delete', data }),
     getDefectMailSettings: () => http.sendRequest({ url: '/me/defect-mail' }),
     updateDefectMailSettings: (data) =>

@@ -8,11 +8,12 @@ import { HeroScreen } from '@/components/shared/HeroScreen';
 import { HomeHero } from '@/components/shared/HomeHero';
 import { StateMessage } from '@/components/shared/StateMessage';
 import { showToast } from '@/components/shared/toast';
-import { Button, Card } from '@/components/ui';
+import { Button, Card, ListCard } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/routes';
+import { LeaveOrganisationRow } from '@/screens/settings/LeaveOrganisationRow';
 import { SignOutButton } from '@/screens/settings/SignOutButton';
 import { refreshMembership } from '@/workflows/membership';
 
@@ -57,6 +58,9 @@ export function InactiveMemberScreen({ navigation }: ScreenProps<'InactiveMember
           message={t('account.inactive.message')}
         />
       </Card>
+      <ListCard>
+        <LeaveOrganisationRow />
+      </ListCard>
     </HeroScreen>
   );
 }

@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { changeLanguage } from '@/workflows/authentication';
 
 import { DefectMailRow } from './DefectMailRow';
+import { LeaveOrganisationRow } from './LeaveOrganisationRow';
 import { SignOutButton } from './SignOutButton';
 import { UploadSection } from './UploadSection';
 
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           title={t('account.password.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        {membership && <LeaveOrganisationRow />}
         <ListRow
           icon={Trash}
           tone="neutral"
