@@ -19,6 +19,7 @@ import type {
 import { useApi } from './useAccount';
 import { useListCacheUpdate } from './useListCacheUpdate';
 import { useQuestionCacheReset } from './useQuestions';
+import { useRepeatableCreate } from './useRepeatableCreate';
 
 const CHECKLISTS_KEY = ['checklists'];
 
@@ -53,8 +54,12 @@ function useChecklistMutation<Request>(
 /** Creates a checklist if `checklistId` is undefined. */
 export function useSaveChecklist(checklistId?: string): ChecklistMutation<ChecklistCreate> {
   const api = useApi();
+  const createChecklist = useRepeatableCreate<ChecklistCreate, Checklist>(
+    (request) => api.createChecklist(request),
+    (id, values) => api.updateChecklist(id, values),
+  );
   return useChecklistMutation((values) =>
-    checklistId ? api.updateChecklist(checklistId, values) : api.createChecklist(values),
+    checklistId ? api.updateChecklist(checklistId, values) : createChecklist(values),
   );
 }
 
@@ -70,7 +75,11 @@ export function useWithdrawChecklist(checklistId: string): ChecklistMutation<Che
 
 export function useDuplicateChecklist(checklistId: string): ChecklistMutation<ChecklistDuplicate> {
   const api = useApi();
-  return useChecklistMutation((request) => api.duplicateChecklist(checklistId, request));
+  const duplicateChecklist = useRepeatableCreate<ChecklistDuplicate, Checklist>(
+    (request) => api.duplicateChecklist(checklistId, request),
+    (id, values) => api.updateChecklist(id, values),
+  );
+  return useChecklistMutation(duplicateChecklist);
 }
 
 export function useDeleteChecklist(checklistId: string): UseMutationResult<void, Error, void> {

@@ -12,6 +12,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 import { useAccount, useApi } from './useAccount';
 import { useListCacheUpdate } from './useListCacheUpdate';
+import { useRepeatableCreate } from './useRepeatableCreate';
 
 const QUESTIONS_KEY = ['questions'];
 
@@ -46,9 +47,13 @@ export function useSaveQuestion(
   questionId?: string,
 ): UseMutationResult<Question, Error, QuestionCreate> {
   const api = useApi();
+  const createQuestion = useRepeatableCreate<QuestionCreate, Question>(
+    (request) => api.createQuestion(request),
+    (id, values) => api.updateQuestion(id, values),
+  );
   return useMutation({
     mutationFn: (values) =>
-      questionId ? api.updateQuestion(questionId, values) : api.createQuestion(values),
+      questionId ? api.updateQuestion(questionId, values) : createQuestion(values),
     onSuccess: useListCacheUpdate<Question>(QUESTIONS_KEY),
   });
 }

@@ -113,8 +113,9 @@ async def duplicate_checklist(
     body: ChecklistDuplicate | None = None,
 ) -> Checklist:
     """Copy the working copy into a new draft."""
-    name = body.name if body else None
-    duplicate_id = await service.duplicate_checklist(database, manager.org_id, checklist_id, name)
+    duplicate_id = await service.duplicate_checklist(
+        database, manager.org_id, checklist_id, body or ChecklistDuplicate()
+    )
     duplicate = await queries.get_checklist(database, manager, duplicate_id)
     await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()

@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints
 from prelift.core.enums import ChecklistStatus, Intensity, Language
 from prelift.core.schemas import Name, Schema, SingleLine, UniqueItems
 from prelift.core.time import LocalDateTime
-from prelift.questions.schemas import SnapshotQuestion
+from prelift.questions.schemas import RepeatableCreate, SnapshotQuestion
 from prelift.trucks.schemas import TruckSummary
 
 MAX_QUESTION_COUNT = 60
@@ -16,7 +16,7 @@ Area = Annotated[str, StringConstraints(max_length=80), SingleLine]
 QuestionIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_QUESTION_COUNT), UniqueItems]
 
 
-class ChecklistCreate(Schema):
+class ChecklistCreate(RepeatableCreate):
     name: Name
     area: Area
     intensity: Intensity
@@ -30,7 +30,7 @@ class ChecklistUpdate(Schema):
     question_ids: QuestionIds | None = None
 
 
-class ChecklistDuplicate(Schema):
+class ChecklistDuplicate(RepeatableCreate):
     name: Name | None = Field(default=None, description="Defaults to the original's name.")
 
 

@@ -5,21 +5,23 @@ from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.checklists.queries import load_questions, require_published_checklist
-from prelift.checklists.schemas import ChecklistCreate, ChecklistUpdate
+from prelift.checklists.schemas import ChecklistCreate, ChecklistDuplicate, ChecklistUpdate
 from prelift.checklists.snapshots import build_snapshot_content
 from prelift.core.enums import ChecklistStatus
 from prelift.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from prelift.core.time import get_current_time
 from prelift.models import ChecklistRow, SnapshotRow, TruckRow
 from prelift.organisations.limits import require_capacity
-from prelift.organisations.scope import get_scoped_row, lock_organisation
+from prelift.organisations.scope import get_scoped_row, is_already_created, lock_organisation
 
 
 async def create_checklist(database: AsyncSession, org_id: UUID, request: ChecklistCreate) -> UUID:
     await lock_organisation(database, org_id)
+    if await is_already_created(database, ChecklistRow, org_id, request.id):
+        return request.id
     await require_capacity(database, ChecklistRow, org_id)
     await _require_selectable_questions(database, org_id, request.question_ids)
-    checklist = ChecklistRow(**request.model_dump(), org_id=org_id)
+    checklist = ChecklistRow(**request.model_dump(), id=request.id, org_id=org_id)
     database.add(checklist)
     return checklist.id
 
@@ -36,14 +38,17 @@ async def update_checklist(
 
 
 async def duplicate_checklist(
-    database: AsyncSession, org_id: UUID, checklist_id: UUID, name: str | None
+    database: AsyncSession, org_id: UUID, checklist_id: UUID, request: ChecklistDuplicate
 ) -> UUID:
     await lock_organisation(database, org_id)
     original = await get_scoped_row(database, ChecklistRow, org_id, checklist_id)
+    if await is_already_created(database, ChecklistRow, org_id, request.id):
+        return request.id
     await require_capacity(database, ChecklistRow, org_id)
     duplicate = ChecklistRow(
+        id=request.id,
         org_id=org_id,
-        name=name or original.name,
+        name=request.name or original.name,
         area=original.area,
         intensity=original.intensity,
         question_ids=original.question_ids,

@@ -28,6 +28,16 @@ async def get_scoped_row(
     return row
 
 
+async def is_already_created(
+    database: AsyncSession, table: type[ScopedRow], org_id: UUID, row_id: UUID
+) -> bool:
+    """Return whether a create repeats `row_id`. The caller holds the organisation's lock."""
+    row = await database.get(table, row_id)
+    if row and row.org_id != org_id:
+        raise NotFoundError(f"id {row_id} is not in {table.__tablename__}", ["id"])
+    return row is not None
+
+
 async def lock_organisation(database: AsyncSession, org_id: UUID) -> OrganisationRow:
     """Serialise managers' writes until the transaction ends.
 

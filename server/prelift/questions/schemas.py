@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import BeforeValidator, Field, StringConstraints
 
@@ -22,7 +22,16 @@ QuestionTexts = Annotated[
 ]
 
 
-class QuestionCreate(Schema):
+class RepeatableCreate(Schema):
+    # Excluded from dumps, which hold the record's content.
+    id: UUID = Field(
+        default_factory=uuid4,
+        exclude=True,
+        description="The new record's id. A repeat with it returns that record unchanged.",
+    )
+
+
+class QuestionCreate(RepeatableCreate):
     category: Category
     texts: QuestionTexts
     mandatory: bool

@@ -10,7 +10,7 @@ from prelift.core.errors import ConflictError, ErrorCode
 from prelift.core.time import get_current_time
 from prelift.models import ChecklistRow, QuestionRow, SnapshotRow
 from prelift.organisations.limits import require_capacity
-from prelift.organisations.scope import get_scoped_row, lock_organisation
+from prelift.organisations.scope import get_scoped_row, is_already_created, lock_organisation
 from prelift.questions.schemas import ChecklistReference, Question, QuestionCreate, QuestionUpdate
 
 
@@ -34,8 +34,10 @@ async def create_question(
     database: AsyncSession, org_id: UUID, request: QuestionCreate
 ) -> Question:
     await lock_organisation(database, org_id)
+    if await is_already_created(database, QuestionRow, org_id, request.id):
+        return await get_question(database, org_id, request.id)
     await require_capacity(database, QuestionRow, org_id)
-    row = QuestionRow(**request.model_dump(), org_id=org_id)
+    row = QuestionRow(**request.model_dump(), id=request.id, org_id=org_id)
     database.add(row)
     return Question(**row.model_dump(), used_by=[])
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sqlmodel import delete
 
 from prelift.core.pagination import Cursor, encode_cursor
@@ -88,6 +90,8 @@ class Scenario:
             "truckIds": [org.truck["id"]],
         }
         overrides = {
+            "createChecklist": {"id": str(uuid4())},
+            "createQuestion": {"id": str(uuid4())},
             "deleteChecklist": {"id": self._draft_id},
             "getTruckByModule": {"nfcModuleId": org.truck["nfcModuleId"]},
             "signUp": {"email": generate_email()},
