@@ -3,6 +3,9 @@ import type { NdefRecord } from 'react-native-nfc-manager';
 
 type Callback = (error?: string | null, result?: unknown) => void;
 
+/** The time from an app's invalidation of an iOS session until Core NFC reports its end. */
+export const IOS_INVALIDATION_MS = 2_500;
+
 interface NativeState {
   isSupported: boolean;
   isEnabled: boolean;
@@ -45,6 +48,8 @@ export class ScriptedNfcNativeModule {
   completeRequest(error: string | null, technology?: string | null): void {
     this.state.requestCallback?.(error, technology);
     this.state.requestCallback = undefined;
+    // An error ends an iOS session, whereas an Android request remains until it is cancelled.
+    if (error && Platform.OS === 'ios') this.state.hasRequest = false;
   }
 
   // The library calls the native methods unbound.
@@ -74,10 +79,14 @@ export class ScriptedNfcNativeModule {
   };
 
   cancelTechnologyRequest = (callback: Callback): void => {
-    if (Platform.OS === 'ios' && !this.state.hasRequest) return callback('Not even registered');
-    this.state.hasRequest = false;
-    this.completeRequest(Platform.OS === 'ios' ? 'NFCError:200' : 'cancelled');
-    callback();
+    const endRequest = (error: string): void => {
+      this.state.hasRequest = false;
+      this.completeRequest(error);
+      callback();
+    };
+    if (Platform.OS === 'android') return endRequest('cancelled');
+    if (!this.state.hasRequest) return callback('Not even registered');
+    setTimeout(() => endRequest('NFCError:200'), IOS_INVALIDATION_MS);
   };
 
   invalidateSessionWithError = (errorMessage: string, callback: Callback): void => {

@@ -1,7 +1,10 @@
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import type { NdefRecord } from 'react-native-nfc-manager';
 
-import { ScriptedNfcNativeModule } from '@dev/standIns/nfc/scriptedNfcNativeModule';
+import {
+  IOS_INVALIDATION_MS,
+  ScriptedNfcNativeModule,
+} from '@dev/standIns/nfc/scriptedNfcNativeModule';
 
 import type * as DeviceNfcReader from './deviceNfcReader';
 import type { NfcReader } from './nfcReader';
@@ -143,6 +146,81 @@ describe('connect', () => {
 
       expect(await getConnectFailure()).toMatchObject({ reason: 'cancelled' });
       expect(nativeModule.isReleased).toBe(true);
+    });
+  }
+});
+
+if (Platform.OS === 'ios') {
+  describe('consecutive sessions', () => {
+    test.each([undefined, 'Wrong truck'])(
+      'the next one begins once the previous one has ended with errorMessage %s',
+      async (errorMessage) => {
+        const connection = await connectTag();
+        await connection.close(errorMessage);
+        const nextConnection = requestConnection();
+
+        await jest.advanceTimersByTimeAsync(IOS_INVALIDATION_MS);
+        nativeModule.completeRequest(null, 'Ndef');
+
+        expect(await (await nextConnection).readContent()).toEqual({ kind: 'empty' });
+      },
+    );
+
+    test('a retry waits 2 s for the sheet that the user has cancelled', async () => {
+      const cancelledConnection = requestConnection();
+      await jest.runAllTimersAsync();
+      nativeModule.completeRequest('NFCError:200');
+      await expect(cancelledConnection).rejects.toMatchObject({ reason: 'cancelled' });
+
+      void requestConnection();
+      await jest.advanceTimersByTimeAsync(1_999);
+      expect(nativeModule.state.hasRequest).toBe(false);
+      await jest.advanceTimersByTimeAsync(1);
+      expect(nativeModule.state.hasRequest).toBe(true);
+    });
+  });
+}
+
+describe('reader mode', () => {
+  async function returnToForeground() {
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+    await jest.runAllTimersAsync();
+  }
+
+  test('is on before the first tap, on Android only', async () => {
+    await jest.runAllTimersAsync();
+
+    expect(nativeModule.state.isRegistered).toBe(Platform.OS === 'android');
+  });
+
+  if (Platform.OS === 'android') {
+    test('is on again in a recreated activity', async () => {
+      await jest.runAllTimersAsync();
+      nativeModule.resetState();
+
+      await returnToForeground();
+
+      expect(nativeModule.state.isRegistered).toBe(true);
+    });
+
+    test('stays off on a phone without NFC', async () => {
+      await jest.runAllTimersAsync();
+      Object.assign(nativeModule.state, { isRegistered: false, isSupported: false });
+
+      await returnToForeground();
+
+      expect(nativeModule.state.isRegistered).toBe(false);
+    });
+
+    test('restarts without waiting for the JavaScript thread', async () => {
+      jest.spyOn(nativeModule, 'unregisterTagEvent').mockImplementationOnce(() => {
+        nativeModule.state.isRegistered = false;
+      });
+
+      void requestConnection();
+      await jest.runAllTimersAsync();
+
+      expect(nativeModule.state.isRegistered).toBe(true);
     });
   }
 });

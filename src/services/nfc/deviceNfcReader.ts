@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 
 import { decodeTagContent, encodeTextMessage } from './ndefText';
@@ -16,7 +16,10 @@ const READER_MODE_OPTIONS = {
   readerModeFlags: NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_NFC_V,
 };
 
+const IOS_SHEET_CLOSE_DELAY_MS = 2_000;
+
 export function createDeviceNfcReader(): NfcReader {
+  if (Platform.OS === 'android') keepReaderModeEnabled();
   // The native module refuses a request until the previous one is completely released.
   const mutex = new Mutex();
 
@@ -30,7 +33,7 @@ export function createDeviceNfcReader(): NfcReader {
         await waitForTag(options);
         return createConnection(releaseReader);
       } catch (error) {
-        await releaseReader();
+        void releaseReader();
         throw toNfcFailure(error);
       }
     },
@@ -42,16 +45,32 @@ export function createDeviceNfcReader(): NfcReader {
   };
 }
 
+/** Outside reader mode, Android covers the app with its own screen for any tag in the field. */
+function keepReaderModeEnabled(): void {
+  async function enableReaderMode(): Promise<void> {
+    // This rejects while no activity exists. The activity's start then changes the app state.
+    const isSupported = await NfcManager.isSupported().catch(() => false);
+    if (isSupported) await NfcManager.registerTagEvent(READER_MODE_OPTIONS);
+  }
+  void enableReaderMode();
+  // The native module drops the registration when Android destroys the activity.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void enableReaderMode();
+  });
+}
+
 async function startReader(): Promise<void> {
   if (!(await NfcManager.isSupported())) throw new NfcFailure('unsupported');
   // With NFC off, Android accepts a request and never completes it.
   if (!(await NfcManager.isEnabled())) throw new NfcFailure('disabled');
   await NfcManager.start();
   if (Platform.OS !== 'android') return;
-  // Reader mode stays on after the tap, or Android covers the app with its own screen for the tag.
-  // Restarting it discovers a tag that is already in the field.
-  await NfcManager.unregisterTagEvent();
-  await NfcManager.registerTagEvent(READER_MODE_OPTIONS);
+  // Restarting reader mode discovers a tag that is already in the field. Both calls are queued at
+  // once, so that a busy JavaScript thread cannot leave the tag to the system between them.
+  await Promise.all([
+    NfcManager.unregisterTagEvent(),
+    NfcManager.registerTagEvent(READER_MODE_OPTIONS),
+  ]);
 }
 
 async function waitForTag({ prompt, signal }: NfcConnectOptions): Promise<void> {
@@ -81,13 +100,17 @@ async function waitForTag({ prompt, signal }: NfcConnectOptions): Promise<void> 
   }
 }
 
-/** Never rejects. */
+/** Resolves when the next request can start. Never rejects. */
 async function endRequest(errorMessage?: string): Promise<void> {
-  if (errorMessage && Platform.OS === 'ios') {
-    // This rejects only if the system has already ended the session.
-    await NfcManager.invalidateSessionWithErrorIOS(errorMessage).catch(() => undefined);
-  } else {
-    await NfcManager.cancelTechnologyRequest();
+  if (Platform.OS === 'android') return NfcManager.cancelTechnologyRequest();
+  try {
+    // Both calls resolve only after Core NFC has reported the end of the session.
+    if (errorMessage) await NfcManager.invalidateSessionWithErrorIOS(errorMessage);
+    else await NfcManager.cancelTechnologyRequest({ throwOnError: true });
+  } catch {
+    // The session has already ended, but its sheet may still be closing. A session that begins
+    // meanwhile can stay without any callback, and the native module then refuses all later ones.
+    await new Promise((resolve) => setTimeout(resolve, IOS_SHEET_CLOSE_DELAY_MS));
   }
 }
 

@@ -31,7 +31,7 @@ export interface NfcConnectOptions {
 }
 
 export interface NfcReader {
-  /** Resolves when a tag is in the field. Rejects with NfcFailure, with the reader released. */
+  /** Resolves when a tag is in the field. Rejects with NfcFailure, and releases the reader. */
   connect(options: NfcConnectOptions): Promise<NfcConnection>;
   /** Opens the system page that switches NFC on. */
   openSettings(): Promise<void>;
