@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { Language } from '@/api/schema';
 import type { PdfDocument } from '@/services/documents/documentExporter';
 import { colors } from '@/theme';
@@ -15,9 +17,11 @@ interface PageContent {
   body: TrustedHtml;
 }
 
-// The margin equals the one that the document exporter passes to iOS.
+// iOS gets the same margin from the document exporter, and newer WebKit versions would apply both.
+const PAGE_MARGIN = Platform.OS === 'ios' ? 'auto' : '42pt';
+
 const BASE_STYLES = `
-  @page { size: A4; margin: 42pt; }
+  @page { size: A4; margin: ${PAGE_MARGIN}; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { font: 10.5pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   body {

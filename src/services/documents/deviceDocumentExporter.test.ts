@@ -24,6 +24,12 @@ test('prints the document as an A4 PDF', async () => {
   expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///rendered.pdf' });
 });
 
+test('renders the text independently of the system font size', async () => {
+  await deviceDocumentExporter.printPdf(DOCUMENT);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('resolves when the user closes the print dialog', async () => {
   jest.mocked(printAsync).mockRejectedValueOnce(createCodedError('ERR_PRINT_INCOMPLETE'));
 

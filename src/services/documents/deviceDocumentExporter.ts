@@ -48,7 +48,8 @@ export const deviceDocumentExporter: DocumentExporter = {
 };
 
 async function renderPdf(html: string): Promise<string> {
-  const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+  // Without textZoom, Android scales the document's text by the phone's font size setting.
+  const { uri } = await printToFileAsync({ html, ...A4_PAGE, textZoom: 100 });
   return uri;
 }
 
