@@ -6,15 +6,19 @@ import { Gradient } from '@/components/ui';
 import { colors, shadows } from '@/theme';
 
 export function Logo({ size = 96 }: { size?: number }): ReactElement {
+  const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <Gradient style={[styles.logo, { width: size, height: size, borderRadius: size * 0.28 }]}>
-      <View aria-hidden>
-        <Forklift size={size * 0.56} color={colors.textInverse} strokeWidth={1.8} />
-      </View>
-    </Gradient>
+    <View style={[styles.shadow, shape]}>
+      <Gradient style={[styles.logo, shape]}>
+        <View aria-hidden>
+          <Forklift size={size * 0.56} color={colors.textInverse} strokeWidth={1.8} />
+        </View>
+      </Gradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  logo: { alignItems: 'center', justifyContent: 'center', boxShadow: shadows.primary },
+  shadow: { boxShadow: shadows.primary },
+  logo: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -28,11 +28,13 @@ export function NfcPrompt({ title, message }: NfcPromptProps): ReactElement {
       <View aria-hidden style={[styles.centered, getCircleStyle(diameter)]}>
         <Animated.View style={[ringStyle, styles.outerRing, getCircleStyle(diameter)]} />
         <Animated.View style={[ringStyle, getCircleStyle(diameter * 0.75)]} />
-        <Gradient style={[styles.centered, styles.core, getCircleStyle(diameter / 2)]}>
-          <View>
-            <SmartphoneNfc size={diameter / 4} color={colors.textInverse} strokeWidth={1.6} />
-          </View>
-        </Gradient>
+        <View style={[styles.core, getCircleStyle(diameter / 2)]}>
+          <Gradient style={[styles.centered, getCircleStyle(diameter / 2)]}>
+            <View>
+              <SmartphoneNfc size={diameter / 4} color={colors.textInverse} strokeWidth={1.6} />
+            </View>
+          </Gradient>
+        </View>
       </View>
       <View style={styles.texts}>
         <Text role="heading" variant={isCompact ? 'title' : 'display'} isCentered>
@@ -46,7 +48,7 @@ export function NfcPrompt({ title, message }: NfcPromptProps): ReactElement {
   );
 }
 
-function getCircleStyle(diameter: number): ViewStyle {
+function getCircleStyle(diameter: number): Pick<ViewStyle, 'width' | 'height' | 'borderRadius'> {
   return { width: diameter, height: diameter, borderRadius: radii.full };
 }
 

@@ -6,7 +6,8 @@ import { gradients, type Tone } from '@/theme';
 
 interface GradientProps {
   tone?: Tone;
-  style?: StyleProp<ViewStyle>;
+  /** iOS clips the gradient to its bounds, so a shadow belongs on a parent view. */
+  style?: StyleProp<ViewStyle & { boxShadow?: never }>;
   children?: ReactNode;
 }
 
