@@ -9,7 +9,7 @@ export function createCrashlyticsReporter(): CrashReporter {
     return { setUserId: () => undefined, recordError: (error) => console.error(error) };
   }
 
-  // This also installs the handlers for uncaught errors and unhandled rejections.
+  // This also installs the handler for uncaught errors.
   const crashlytics = getCrashlytics();
   return {
     setUserId: (userId) => void setUserId(crashlytics, userId ?? ''),
