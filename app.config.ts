@@ -4,9 +4,11 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
+  CodeGenerator,
   type ConfigPlugin,
   withDangerousMod,
   withGradleProperties,
+  withMainActivity,
 } from 'expo/config-plugins';
 
 import englishTexts from './assets/locales/en.json';
@@ -40,6 +42,23 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
       String(ASYNC_STORAGE_SIZE_MB),
     );
     return gradleConfig;
+  });
+
+/** Android redelivers the launch intent to a recreated activity, which would open its link again. */
+const withoutLinkRedelivery: ConfigPlugin = (config) =>
+  withMainActivity(config, (activityConfig) => {
+    activityConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: activityConfig.modResults.contents,
+      newSrc: [
+        '    val historyFlag = android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY',
+        '    if (savedInstanceState != null || (intent.flags and historyFlag) != 0) intent.data = null',
+      ].join('\n'),
+      tag: 'prelift-link-redelivery',
+      anchor: /override fun onCreate\(/,
+      offset: 1,
+      comment: '    //',
+    }).contents;
+    return activityConfig;
   });
 
 /** Crashlytics' symbol upload reads the file from ios/, and Firebase's plugin puts it in ios/Prelift/. */
@@ -80,7 +99,12 @@ export default function createConfig(): ExpoConfig {
       buildNumber: buildNumber,
       googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        // Never shown. App Store validation requires it, since Expo modules reference PHPhotoLibrary.
+        NSPhotoLibraryUsageDescription:
+          'Prelift does not use your photo library. Defect photos are taken with the camera.',
+      },
     },
     android: {
       package: identifier,
@@ -130,5 +154,5 @@ export default function createConfig(): ExpoConfig {
     ],
   };
 
-  return withSymbolUploadPlist(withAsyncStorageSize(config));
+  return withSymbolUploadPlist(withoutLinkRedelivery(withAsyncStorageSize(config)));
 }

@@ -1,4 +1,4 @@
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useMemo, useState } from 'react';
 
 import { parseChecklistLink } from '@/domain/checklistLink';
@@ -10,18 +10,22 @@ export interface ChecklistLink {
 
 /** The checklist link that opened the app. It waits here until a driver is signed in. */
 export function useChecklistLink(): ChecklistLink | null {
-  const [qrToken, setQrToken] = useState<string | null>(null);
+  // Unlike getInitialURL, this includes a link that arrived while the app was loading.
+  const [qrToken, setQrToken] = useState(() => parseChecklistLink(getLinkingURL() ?? ''));
   useEffect(() => {
-    function handleUrl(url: string | null): void {
-      const linkedToken = url && parseChecklistLink(url);
+    const subscription = addEventListener('url', ({ url }) => {
+      const linkedToken = parseChecklistLink(url);
       if (linkedToken) setQrToken(linkedToken);
-    }
-    void getInitialURL().then(handleUrl);
-    const subscription = addEventListener('url', ({ url }) => handleUrl(url));
+    });
     return () => subscription.remove();
   }, []);
-  return useMemo(
-    () => (qrToken ? { qrToken, markHandled: () => setQrToken(null) } : null),
-    [qrToken],
-  );
+
+  return useMemo(() => {
+    function markHandled(): void {
+      // A restart after a crash would otherwise open the link again.
+      clearInitialURL();
+      setQrToken(null);
+    }
+    return qrToken ? { qrToken, markHandled } : null;
+  }, [qrToken]);
 }

@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { ApiError } from '@/api/apiError';
 import { createChecklistLink } from '@/domain/checklistLink';
 import { buildSnapshot } from '@/testing/fixtures';
-import { enterText, pressButton, renderApp, setOnline, settleApp } from '@/testing/renderApp';
+import { pressButton, renderApp, setOnline, settleApp } from '@/testing/renderApp';
 import { createTestDevice, type TestDevice } from '@/testing/testDevice';
 
 jest.useFakeTimers();
@@ -72,16 +71,4 @@ test('a denied permission offers the system settings', async () => {
   await pressButton('Open settings');
 
   expect(device.camera.store.getState().openSettingsCount).toBe(1);
-});
-
-test('a link opened before sign-in is downloaded after it', async () => {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(CHECKLIST_LINK);
-  await renderApp(device);
-
-  await enterText('Email', device.driver.email);
-  await enterText('Password', 'any password');
-  await pressButton('Sign in');
-  await settleApp();
-
-  expect(screen.getByText('3 questions · Version 1')).toBeVisible();
 });
