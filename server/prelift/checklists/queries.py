@@ -9,13 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from prelift.auth.identity import MemberContext
 from prelift.checklists.schemas import Checklist
 from prelift.checklists.snapshots import IS_CURRENT_SNAPSHOT, build_snapshot_content
+from prelift.core.database import Values, fetch_values
 from prelift.core.enums import ChecklistStatus
 from prelift.core.errors import ConflictError, ErrorCode, NotFoundError
 from prelift.core.sorting import get_natural_sort_key
 from prelift.core.time import convert_to_local
 from prelift.models import ChecklistRow, OrganisationRow, QuestionRow, SnapshotRow, TruckRow
 from prelift.organisations.scope import get_scoped_row
-from prelift.trucks.schemas import TruckSummary
 
 
 async def list_checklists(
@@ -85,17 +85,12 @@ async def require_published_checklist(
 
 async def _load_assigned_trucks(
     database: AsyncSession, checklist_ids: Collection[UUID]
-) -> defaultdict[UUID | None, list[TruckSummary]]:
-    rows = await database.exec(
-        select(TruckRow.fleet_number, TruckRow.model, TruckRow.id, col(TruckRow.checklist_id))
-        .where(col(TruckRow.checklist_id).in_(checklist_ids))
-        .where(~col(TruckRow.deleted))
+) -> defaultdict[UUID, list[Values]]:
+    statement = select(TruckRow).where(
+        col(TruckRow.checklist_id).in_(checklist_ids), ~col(TruckRow.deleted)
     )
+    rows = await fetch_values(database, statement)
     trucks = defaultdict(list)
-    for fleet_number, model, truck_id, checklist_id in sorted(
-        rows, key=lambda row: get_natural_sort_key(row[0])
-    ):
-        trucks[checklist_id].append(
-            TruckSummary(id=truck_id, fleet_number=fleet_number, model=model, deleted=False)
-        )
+    for row in sorted(rows, key=lambda row: get_natural_sort_key(row["fleet_number"])):
+        trucks[row["checklist_id"]].append(row)
     return trucks

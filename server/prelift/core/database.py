@@ -5,11 +5,14 @@ from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
-from sqlalchemy import insert
+from sqlalchemy import Executable, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+# A result row by column name, or a schema's input by field name.
+Values = dict[str, Any]
 
 # A reused statement keeps its cache key.
 _build_insert = cache(insert)
@@ -29,6 +32,21 @@ async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]
 
 # Handlers commit before they return, so a failed commit is never answered with 200.
 Database = Annotated[AsyncSession, Depends(open_database_session, scope="function")]
+
+
+async def fetch_values(
+    database: AsyncSession, statement: Executable, **parameters: object
+) -> list[Values]:
+    """Return the rows of `statement` without the cost of ORM instances.
+
+    A long list stays in this form until its response schema validates it in one call, which is
+    faster than a constructor call per item.
+    """
+    await database.flush()
+    connection = await database.connection()
+    result = await connection.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 async def insert_rows(

@@ -3,6 +3,7 @@
 from typing import Any
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import event, exc
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -52,6 +53,7 @@ def create_database_engine(
         pool_timeout=POOL_TIMEOUT_SECONDS,
         max_overflow=0,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
     event.listen(engine.sync_engine, "checkout", _discard_closed_connection)
     event.listen(engine.sync_engine, "handle_error", _translate_connection_error)

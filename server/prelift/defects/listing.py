@@ -9,10 +9,11 @@ from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
+from prelift.core.database import Values, fetch_values
 from prelift.core.enums import DefectStatus
 from prelift.core.pagination import Cursor, decode_cursor, encode_cursor
 from prelift.core.time import get_today
-from prelift.defects.queries import SELECT_DEFECT_RECORDS, DefectRecord, describe_defects
+from prelift.defects.detail import SELECT_DEFECTS, describe_defects
 from prelift.defects.schemas import DefectPage, DefectQuery
 from prelift.models import IS_OPEN_DEFECT, DefectRow, TruckRow
 from prelift.organisations.scope import get_scoped_row
@@ -38,7 +39,7 @@ async def list_defects(
 
     sort_key = _SORT_KEYS[query.status]
     statement = (
-        SELECT_DEFECT_RECORDS.where(*_build_conditions(member.org_id, query.status, truck))
+        SELECT_DEFECTS.where(*_build_conditions(member.org_id, query.status, truck))
         .order_by(*(column.desc() for column in sort_key.values()))
         .limit(query.limit + 1)
     )
@@ -47,11 +48,11 @@ async def list_defects(
         cursor_values = tuple(getattr(cursor, attribute) for attribute in sort_key)
         statement = statement.where(tuple_(*sort_key.values()) < cursor_values)
 
-    rows = (await database.exec(statement)).all()
-    records = [DefectRecord(*row) for row in rows[: query.limit]]
+    rows = await fetch_values(database, statement)
+    items = await describe_defects(database, member, rows[: query.limit])
     return DefectPage(
-        items=await describe_defects(database, member, records),
-        next_cursor=_build_cursor(records[-1].defect) if len(rows) > query.limit else None,
+        items=items,
+        next_cursor=_build_cursor(items[-1]) if len(rows) > query.limit else None,
         open_count=await count_open_defects(database, member.org_id, truck),
         today=get_today(member.time_zone),
     )
@@ -79,6 +80,7 @@ def _build_conditions(
     return conditions
 
 
-def _build_cursor(defect: DefectRow) -> str:
-    timestamp = defect.resolved_at or defect.reported_at
-    return encode_cursor(Cursor(has_priority=defect.locks_out, timestamp=timestamp, id=defect.id))
+def _build_cursor(defect: Values) -> str:
+    timestamp = defect["resolved_at"] or defect["reported_at"]
+    cursor = Cursor(has_priority=defect["locks_out"], timestamp=timestamp, id=defect["id"])
+    return encode_cursor(cursor)

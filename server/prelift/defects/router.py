@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from prelift.auth.dependencies import CurrentManager
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
-from prelift.defects import listing, queries, service
+from prelift.defects import detail, listing, service
 from prelift.defects.schemas import (
     Defect,
     DefectPage,
@@ -27,7 +27,7 @@ async def list_defects(
 
 @router.get("/{id}")
 async def get_defect(defect_id: PathId, manager: CurrentManager, database: Database) -> Defect:
-    return await queries.get_defect(database, manager, defect_id)
+    return await detail.get_defect(database, manager, defect_id)
 
 
 @router.post("/{id}/resolve")

@@ -8,12 +8,13 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
-from prelift.check_sessions.attachments import AttachmentIndex
-from prelift.check_sessions.queries import get_visible_session, list_answers, list_photos
+from prelift.check_sessions.queries import get_visible_session, list_answers
 from prelift.checklists.snapshots import get_snapshot
+from prelift.core.database import fetch_values
 from prelift.core.enums import SessionState
 from prelift.core.time import convert_to_local
-from prelift.defects.queries import load_session_defects
+from prelift.defects.attachments import collect_notes, load_session_photos
+from prelift.defects.detail import load_session_defects
 from prelift.history.listing import SELECT_HISTORY, build_history_item
 from prelift.history.schemas import AnswerDetail, AnswerResult, SessionDetail
 from prelift.members.schemas import UserSummary
@@ -27,16 +28,16 @@ async def get_session_detail(
     session = await get_visible_session(database, member, session_id)
     snapshot = await get_snapshot(database, member.org_id, session.checklist_id, session.version)
     sender = await database.get(UserRow, session.sent_by_id) if session.sent_by_id else None
-    connection = await database.connection()
-    result = await connection.execute(SELECT_HISTORY.where(col(CheckSessionRow.id) == session_id))
+    [row] = await fetch_values(
+        database, SELECT_HISTORY.where(col(CheckSessionRow.id) == session_id)
+    )
     return SessionDetail(
-        **dict(build_history_item(result.mappings().one(), member.time_zone)),
+        **build_history_item(row, member.time_zone),
         org_id=session.org_id,
         checklist_id=session.checklist_id,
         checklist_name=snapshot.name,
         version=session.version,
         language=session.language,
-        started_at=session.started_at,
         started_at_local=convert_to_local(session.started_at, member.time_zone),
         received_at=session.received_at,
         received_at_local=convert_to_local(session.received_at, member.time_zone),
@@ -52,7 +53,7 @@ async def _describe_answers(
     time_zone: ZoneInfo,
 ) -> list[AnswerDetail]:
     answers = {answer.question_id: answer for answer in await list_answers(database, session.id)}
-    attachments = AttachmentIndex(await list_photos(database, [session.id]))
+    photos_by_question = await load_session_photos(database, session.id)
     defects = await load_session_defects(database, session.id, time_zone)
 
     has_shutdown = any(defect.locks_out for defect in defects.values())
@@ -64,6 +65,7 @@ async def _describe_answers(
     details = []
     for index, question in enumerate(questions):
         answer = answers.get(question.id)
+        photos = photos_by_question.get(question.id, [])
         if answer:
             result = AnswerResult.DEFECT if question.id in defects else AnswerResult.OK
         elif has_ended_early and index > last_answered_index:
@@ -76,8 +78,8 @@ async def _describe_answers(
                 result=result,
                 value=answer.value if answer else None,
                 answered_at=answer.answered_at if answer else None,
-                notes=attachments.get_notes(answer) if answer else [],
-                photos=attachments.get_photos(session.id, question.id),
+                notes=collect_notes(answer.note, photos) if answer else [],
+                photos=photos,
                 defect=defects.get(question.id),
             )
         )

@@ -5,16 +5,13 @@ from collections.abc import AsyncIterator, Sequence
 
 from anyio import CancelScope
 from anyio.lowlevel import checkpoint
-from sqlalchemy import RowMapping
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.accounts.service import get_language
 from prelift.auth.identity import MemberContext
-from prelift.check_sessions.attachments import AttachmentIndex
-from prelift.check_sessions.queries import list_photos
-from prelift.core.database import SessionFactory
+from prelift.core.database import SessionFactory, Values, fetch_values
 from prelift.defects.queries import list_session_records
 from prelift.history.export_rows import RowBuilder
 from prelift.history.listing import SELECT_HISTORY, build_filter_conditions, build_keyset_condition
@@ -62,8 +59,7 @@ async def stream_csv(
         await checkpoint()
         with CancelScope(shield=True):
             async with session_factory() as database:
-                connection = await database.connection()
-                checks = (await connection.execute(statement)).mappings().all()
+                checks = await fetch_values(database, statement)
                 rows = await _build_rows(database, checks, builder)
         yield format_rows(rows, language)
         if len(checks) < BATCH_SIZE:
@@ -73,11 +69,10 @@ async def stream_csv(
 
 
 async def _build_rows(
-    database: AsyncSession, checks: Sequence[RowMapping], builder: RowBuilder
+    database: AsyncSession, checks: Sequence[Values], builder: RowBuilder
 ) -> list[list[object]]:
     session_ids = [check["id"] for check in checks if check["defect_count"]]
-    attachments = AttachmentIndex(await list_photos(database, session_ids))
     records = defaultdict(list)
     for record in await list_session_records(database, session_ids):
         records[record.defect.session_id].append(record)
-    return [builder.build_row(check, records[check["id"]], attachments) for check in checks]
+    return [builder.build_row(check, records[check["id"]]) for check in checks]

@@ -5,9 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import RowMapping
-
-from prelift.check_sessions.attachments import AttachmentIndex
+from prelift.core.database import Values
 from prelift.core.enums import Language
 from prelift.core.time import convert_to_local
 from prelift.defects.queries import DefectRecord
@@ -44,9 +42,7 @@ class RowBuilder:
     def build_header(self) -> list[str]:
         return [self.translator.translate(f"export.{column}") for column in _COLUMNS]
 
-    def build_row(
-        self, check: RowMapping, records: Sequence[DefectRecord], attachments: AttachmentIndex
-    ) -> list[object]:
+    def build_row(self, check: Values, records: Sequence[DefectRecord]) -> list[object]:
         translate = self.translator.translate
         cells = {
             "truck": escape_text(check["fleet_number"]),
@@ -66,20 +62,18 @@ class RowBuilder:
             "check_id": check["id"],
         }
         if records:
-            defects = [self._describe_defect(record, attachments) for record in records]
+            defects = [self._describe_defect(record) for record in records]
             for column in _DEFECT_COLUMNS:
                 cells[column] = _join_lines([defect[column] for defect in defects])
         return [cells.get(column, "") for column in _COLUMNS]
 
-    def _describe_defect(
-        self, record: DefectRecord, attachments: AttachmentIndex
-    ) -> dict[str, str]:
+    def _describe_defect(self, record: DefectRecord) -> dict[str, str]:
         defect = record.defect
         question = self.translator.select_text(defect.texts, self.org_languages)
         answer = self.translator.translate(f"answer.{record.answer.value}")
         return {
             "defects": f"{question} {answer}",
-            "notes": " / ".join(attachments.get_notes(record.answer)),
+            "notes": " / ".join(record.notes),
             "defect_status": self.translator.translate(f"defect_status.{record.status_key}"),
             "resolved_by": record.resolver.display_name if record.resolver else "",
             "resolved_at": self._format_timestamp(defect.resolved_at) if defect.resolved_at else "",

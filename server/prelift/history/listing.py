@@ -1,22 +1,21 @@
-"""The paged check history. It selects columns, since ORM instances cost more than the query."""
+"""The paged check history."""
 
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, RowMapping, select, tuple_
+from sqlalchemy import ColumnElement, select, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
 from prelift.check_sessions.queries import build_visibility_condition
+from prelift.core.database import Values, fetch_values
 from prelift.core.enums import SessionState
 from prelift.core.pagination import Cursor, decode_cursor, encode_cursor
 from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_today
-from prelift.history.schemas import HistoryFilter, HistoryItem, HistoryPage, HistoryQuery
-from prelift.members.schemas import UserSummary
+from prelift.history.schemas import HistoryFilter, HistoryPage, HistoryQuery
 from prelift.models import CheckSessionRow, TruckRow, UserRow
-from prelift.trucks.schemas import TruckSummary
 
 VERY_FAST_SECONDS_PER_ANSWER = 2
 
@@ -51,14 +50,12 @@ async def list_history(
         cursor = decode_cursor(query.cursor)
         conditions.append(build_keyset_condition(cursor.timestamp, cursor.id))
 
-    connection = await database.connection()
-    result = await connection.execute(SELECT_HISTORY.where(*conditions).limit(query.limit + 1))
-    rows = result.mappings().all()
+    rows = await fetch_values(database, SELECT_HISTORY.where(*conditions).limit(query.limit + 1))
     items = [build_history_item(row, member.time_zone) for row in rows[: query.limit]]
 
     next_cursor = None
     if len(rows) > query.limit:
-        next_cursor = encode_cursor(Cursor(timestamp=items[-1].finished_at, id=items[-1].id))
+        next_cursor = encode_cursor(Cursor(timestamp=items[-1]["finished_at"], id=items[-1]["id"]))
     return HistoryPage(items=items, next_cursor=next_cursor, today=get_today(member.time_zone))
 
 
@@ -86,25 +83,19 @@ def build_filter_conditions(
     return conditions
 
 
-def build_history_item(row: RowMapping, time_zone: ZoneInfo) -> HistoryItem:
-    """Convert one result row of SELECT_HISTORY."""
+def build_history_item(row: Values, time_zone: ZoneInfo) -> Values:
+    """Complete a row of SELECT_HISTORY to the values of a HistoryItem."""
     duration_seconds = (row["finished_at"] - row["started_at"]).total_seconds()
     is_fast = 0 <= duration_seconds < VERY_FAST_SECONDS_PER_ANSWER * row["answer_count"]
-    return HistoryItem(
-        id=row["id"],
-        truck=TruckSummary(
-            id=row["truck_id"],
-            fleet_number=row["fleet_number"],
-            model=row["model"],
-            deleted=row["deleted"],
-        ),
-        driver=UserSummary(id=row["driver_id"], display_name=row["display_name"]),
-        state=row["state"],
-        unlock_confirmed=row["unlock_confirmed"],
-        finished_at=row["finished_at"],
-        finished_at_local=convert_to_local(row["finished_at"], time_zone),
-        duration_seconds=int(duration_seconds) if duration_seconds >= 0 else None,
-        very_fast=is_fast and row["state"] is SessionState.PASSED,
-        defect_count=row["defect_count"],
-        photo_count=row["photo_count"],
-    )
+    return row | {
+        "truck": {
+            "id": row["truck_id"],
+            "fleet_number": row["fleet_number"],
+            "model": row["model"],
+            "deleted": row["deleted"],
+        },
+        "driver": {"id": row["driver_id"], "display_name": row["display_name"]},
+        "finished_at_local": convert_to_local(row["finished_at"], time_zone),
+        "duration_seconds": int(duration_seconds) if duration_seconds >= 0 else None,
+        "very_fast": is_fast and row["state"] is SessionState.PASSED,
+    }

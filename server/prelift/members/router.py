@@ -4,7 +4,6 @@ from prelift.auth.dependencies import CurrentManager
 from prelift.core.database import Database
 from prelift.core.parameters import PathId
 from prelift.core.settings import AppSettings
-from prelift.core.time import get_today
 from prelift.members import queries, service
 from prelift.members.schemas import Member, MemberList, MemberUpdate
 from prelift.password_reset.schemas import ResetCode
@@ -14,8 +13,7 @@ router = APIRouter(prefix="/members", tags=["members"])
 
 @router.get("")
 async def list_members(manager: CurrentManager, database: Database) -> MemberList:
-    members = await queries.list_members(database, manager)
-    return MemberList(items=members, today=get_today(manager.time_zone))
+    return await queries.list_members(database, manager)
 
 
 @router.patch("/{id}")

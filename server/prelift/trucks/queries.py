@@ -1,16 +1,30 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, bindparam, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from prelift.checklists.snapshots import IS_CURRENT_SNAPSHOT
+from prelift.core.database import Values, fetch_values
 from prelift.core.errors import NotFoundError
 from prelift.core.sorting import get_natural_sort_key
 from prelift.models import ChecklistRow, SnapshotRow, TruckRow
 from prelift.trucks.lockout import select_locked_modules
 from prelift.trucks.schemas import AssignedChecklist, Truck
+
+_TRUCK_LIST_ADAPTER = TypeAdapter(list[Truck])
+_SELECT_VERSIONED_CHECKLISTS = (
+    select(
+        col(ChecklistRow.id),
+        col(SnapshotRow.name),
+        col(ChecklistRow.status),
+        col(ChecklistRow.version),
+        col(ChecklistRow.qr_token),
+    )
+    .join_from(ChecklistRow, SnapshotRow, IS_CURRENT_SNAPSHOT)
+    .where(col(ChecklistRow.org_id) == bindparam("org_id"))
+)
 
 
 async def list_trucks(
@@ -39,51 +53,28 @@ async def get_truck_by_module(database: AsyncSession, org_id: UUID, nfc_module_i
 async def load_trucks(
     database: AsyncSession, org_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[Truck]:
-    # Every phone refreshes the whole fleet, so this selects columns instead of ORM instances.
-    statement = Select[UUID, str, str, str, UUID | None, bool, bool](
-        col(TruckRow.id),
-        col(TruckRow.fleet_number),
-        col(TruckRow.model),
-        col(TruckRow.nfc_module_id),
-        col(TruckRow.checklist_id),
-        col(TruckRow.deleted),
-        # In this statement, because a module change before a second one would hide a lock-out.
-        col(TruckRow.nfc_module_id).in_(select_locked_modules(org_id)),
+    trucks = await load_truck_values(database, org_id, *conditions)
+    return _TRUCK_LIST_ADAPTER.validate_python(trucks)
+
+
+async def load_truck_values(
+    database: AsyncSession, org_id: UUID, *conditions: ColumnElement[bool]
+) -> list[Values]:
+    """Return the values of each matching Truck, in natural order of the fleet numbers."""
+    # In the trucks' statement, because a module change before a second one would hide a lock-out.
+    is_locked_out = col(TruckRow.nfc_module_id).in_(select_locked_modules(org_id))
+    statement = select(TruckRow, is_locked_out.label("locked_out")).where(
+        col(TruckRow.org_id) == org_id, *conditions
     )
-    rows = await database.exec(statement.where(TruckRow.org_id == org_id, *conditions))
+    trucks = await fetch_values(database, statement)
     checklists = await _load_versioned_checklists(database, org_id)
-    trucks = [
-        Truck(
-            id=truck_id,
-            org_id=org_id,
-            fleet_number=fleet_number,
-            model=model,
-            nfc_module_id=nfc_module_id,
-            checklist_id=checklist_id,
-            checklist=checklists[checklist_id] if checklist_id else None,
-            locked_out=locked_out,
-            deleted=deleted,
-        )
-        for truck_id, fleet_number, model, nfc_module_id, checklist_id, deleted, locked_out in rows
-    ]
-    return sorted(trucks, key=lambda truck: get_natural_sort_key(truck.fleet_number))
+    for truck in trucks:
+        truck["checklist"] = checklists[truck["checklist_id"]] if truck["checklist_id"] else None
+    return sorted(trucks, key=lambda truck: get_natural_sort_key(truck["fleet_number"]))
 
 
 async def _load_versioned_checklists(
     database: AsyncSession, org_id: UUID
 ) -> dict[UUID, AssignedChecklist]:
-    rows = await database.exec(
-        select(ChecklistRow, SnapshotRow.name)
-        .join(SnapshotRow, IS_CURRENT_SNAPSHOT)
-        .where(ChecklistRow.org_id == org_id)
-    )
-    return {
-        checklist.id: AssignedChecklist(
-            id=checklist.id,
-            name=published_name,
-            status=checklist.status,
-            version=checklist.version,
-            qr_token=checklist.qr_token,
-        )
-        for checklist, published_name in rows
-    }
+    rows = await fetch_values(database, _SELECT_VERSIONED_CHECKLISTS, org_id=org_id)
+    return {row["id"]: AssignedChecklist.model_validate(row) for row in rows}

@@ -43,6 +43,14 @@ def test_photos_say_whether_they_arrived(org):
     ]
 
 
+def test_unanswered_question_keeps_its_photos(org):
+    photo = org.build_photo("tyres")
+    receipt = org.upload_check({"tyres": None}, state="abandoned", photos=[photo])
+    assert org.get_answers(receipt["id"])["tyres"]["photos"] == [
+        {"id": photo["id"], "note": None, "uploaded": False}
+    ]
+
+
 def test_notes_are_distinct_and_not_empty(org):
     photos = [org.build_photo("tyres", note) for note in ("Cut", "Cut", "", None, "Front left")]
     receipt = org.upload_check({"tyres": "no"}, photos=photos)

@@ -20,6 +20,14 @@ def test_defect_describes_the_report(org):
     assert org.manager.get(f"/defects/{defect_id}").items() >= expected.items()
 
 
+def test_defect_has_only_the_photos_of_its_answer(org):
+    photos = [org.build_photo(category) for category in ("tyres", "mirrors", "tyres")]
+    org.report_defect("tyres", photos=[org.build_photo("tyres")])
+    receipt = org.upload_check({"tyres": "no", "mirrors": "no"}, photos=photos)
+    defect = org.manager.get(f"/defects/{org.get_answers(receipt['id'])['tyres']['defect']['id']}")
+    assert [photo["id"] for photo in defect["photos"]] == [photos[0]["id"], photos[2]["id"]]
+
+
 def test_related_defects_are_the_open_reports_of_the_same_question_and_truck(org):
     defect_id, related_id = org.report_defect("tyres"), org.report_defect("tyres")
     org.resolve_defect(org.report_defect("tyres"))
