@@ -54,6 +54,14 @@ describe('next branch', () => {
     expect(session.questionIndex).toBe(2);
   });
 
+  test('the previous page is the question before the current one', () => {
+    expect(applyEvents([{ type: 'open_previous_page' }], atMirrors).questionIndex).toBe(1);
+  });
+
+  test('the first question has no previous page', () => {
+    expect(applyEvents([{ type: 'open_previous_page' }]).questionIndex).toBe(0);
+  });
+
   test('a mandatory question cannot be skipped', () => {
     expect(applyEvents([{ type: 'skip', questionId: 'brakes' }]).questionIndex).toBe(0);
   });

@@ -12,6 +12,7 @@ export type RunnerEvent =
   | { type: 'skip'; questionId: string }
   | { type: 'finish_report'; questionId: string; isPhotoUnavailable: boolean }
   | { type: 'open_page'; questionIndex: number }
+  | { type: 'open_previous_page' }
   | { type: 'submit' };
 
 /** Returns `session` itself if the event is not valid in its state. */
@@ -24,6 +25,9 @@ export function applyRunnerEvent(
   if (session.state !== 'in_progress') return session;
   if (event.type === 'submit') return submitCheck(session, questions, now);
   if (event.type === 'open_page') return openPage(session, questions, event.questionIndex);
+  if (event.type === 'open_previous_page') {
+    return openPage(session, questions, session.questionIndex - 1);
+  }
 
   const question = questions[session.questionIndex];
   if (question?.id !== event.questionId) return session;

@@ -5,7 +5,7 @@ import type { ChecklistSnapshot } from '@/api/schema';
 import type { CheckSession } from '@/domain/checkSession';
 import { getResultStatus, type ResultStatus } from '@/domain/resultStatus';
 import type { CachedTruck } from '@/store/fleetStore';
-import { getCurrentSnapshots, getSnapshotId } from '@/store/snapshotStore';
+import { getCurrentSnapshots, getSnapshotId, type SnapshotReference } from '@/store/snapshotStore';
 
 import { useAccount } from './useAccount';
 import { useRuntime } from './useRuntime';
@@ -29,7 +29,18 @@ export function useSession(sessionId: string): CheckSession | undefined {
   return useStore(useRuntime().stores.sessions.state, (state) => state.records[sessionId]);
 }
 
-export function useSessionSnapshot(session?: CheckSession): ChecklistSnapshot | undefined {
+/** Renders again only when the selected value changes. Objects compare by their properties. */
+export function useSessionValue<Value>(
+  sessionId: string,
+  selector: (session: CheckSession) => Value,
+): Value | undefined {
+  return useStore(
+    useRuntime().stores.sessions.state,
+    useShallow(({ records: { [sessionId]: session } }) => session && selector(session)),
+  );
+}
+
+export function useSessionSnapshot(session?: SnapshotReference): ChecklistSnapshot | undefined {
   return useStore(
     useRuntime().stores.snapshots.state,
     (state) => session && state.records[getSnapshotId(session)]?.snapshot,

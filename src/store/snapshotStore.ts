@@ -35,7 +35,7 @@ const downloadSchema = z.object({
 });
 
 type Download = z.infer<typeof downloadSchema>;
-type SnapshotReference = Pick<ChecklistSnapshot, 'checklistId' | 'version'>;
+export type SnapshotReference = Pick<ChecklistSnapshot, 'checklistId' | 'version'>;
 
 /** One record per checklist version, because a check keeps the version that it started with. */
 export interface SnapshotStore extends RecordStore<Download> {

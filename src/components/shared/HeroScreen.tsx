@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { useIsScrolled } from './useIsScrolled';
 import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';
+import { useScrollToTop } from './useScrollToTop';
 
 const CARD_OVERLAP = spacing.xxl;
 
@@ -39,9 +40,7 @@ export function HeroScreen({
   const refreshControl = usePullToRefresh(onRefresh, top);
   const bottomPadding = useBottomPadding();
   const scrollViewRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [heroKey]);
+  useScrollToTop(scrollViewRef, heroKey);
   return (
     <ScreenFrame footer={footer} hasFooterDivider={isOverflowing} statusBarStyle="light">
       <ScrollView

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '@/components/ui/useBottomPadding';
@@ -10,6 +10,7 @@ import { useIsScrolled } from './useIsScrolled';
 import { type RefreshHandler, usePullToRefresh } from './usePullToRefresh';
 import { useScrollOverflow } from './useScrollOverflow';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+import type { ScrollViewRef } from './useScrollToTop';
 
 interface ScrollScreenProps {
   children: ReactNode;
@@ -39,24 +40,22 @@ export function Screen({
   );
 }
 
-/** A Screen with a header of its own. A new `contentKey` scrolls back to the top. */
+/** A Screen with a header of its own. */
 export function ScrollScreen({
   header,
-  contentKey,
+  scrollViewRef: givenRef,
   children,
   footer,
   variant = 'plain',
   onRefresh,
-}: ScrollScreenProps & { header: ReactNode; contentKey?: string }): ReactElement {
-  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
+}: ScrollScreenProps & { header: ReactNode; scrollViewRef?: ScrollViewRef }): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const scrollViewRef = givenRef ?? ownRef;
+  const contentRef = useScrollToFocusedInput(scrollViewRef);
   const { isOverflowing, measurementProps } = useScrollOverflow();
   const { isScrolled, scrollProps } = useIsScrolled();
   const refreshControl = usePullToRefresh(onRefresh);
   const bottomPadding = useBottomPadding();
-  const resetScroll = useEffectEvent(() => {
-    if (isScrolled) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  });
-  useEffect(() => resetScroll(), [contentKey]);
   return (
     <ScreenFrame
       footer={footer}

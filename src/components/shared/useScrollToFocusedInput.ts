@@ -1,18 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type RefObject, useCallback, useRef } from 'react';
-import { Keyboard, type ScrollView, TextInput, type View } from 'react-native';
+import { Keyboard, TextInput, type View } from 'react-native';
+
+import type { ScrollViewRef } from './useScrollToTop';
 
 /** Leaves room for the field's label. */
 const TOP_MARGIN = 48;
 
-interface ScrollRefs {
-  scrollViewRef: RefObject<ScrollView | null>;
-  contentRef: RefObject<View | null>;
-}
-
-/** The keyboard shrinks the scroll view, and iOS does not then bring the field back into view. */
-export function useScrollToFocusedInput(): ScrollRefs {
-  const scrollViewRef = useRef<ScrollView>(null);
+/**
+ * The keyboard shrinks the scroll view, and iOS does not then bring the field back into view.
+ * Returns the ref for the view that holds the fields.
+ */
+export function useScrollToFocusedInput(scrollViewRef: ScrollViewRef): RefObject<View | null> {
   const contentRef = useRef<View>(null);
   useFocusEffect(
     useCallback(() => {
@@ -23,7 +22,7 @@ export function useScrollToFocusedInput(): ScrollRefs {
         );
       });
       return () => subscription.remove();
-    }, []),
+    }, [scrollViewRef]),
   );
-  return { scrollViewRef, contentRef };
+  return contentRef;
 }

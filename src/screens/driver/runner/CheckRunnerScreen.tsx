@@ -2,18 +2,22 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ChecklistSnapshot } from '@/api/schema';
 import { useConfirm } from '@/components/shared/ConfirmDialog';
 import type { RunnerEvent } from '@/domain/checkRunner';
+import type { CheckSession } from '@/domain/checkSession';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSession, useSessionSnapshot } from '@/hooks/useSessions';
+import { useSessionSnapshot, useSessionValue } from '@/hooks/useSessions';
 import type { ScreenProps } from '@/navigation/routes';
 import { playHaptic } from '@/services/haptics/haptics';
 import { dispatchRunnerEvent, leaveCheck } from '@/workflows/checkProgress';
 
 import { QuestionPage } from './QuestionPage';
+import { ReportPage } from './ReportPage';
 import { ReviewPage } from './ReviewPage';
-import { DefectPhotoPage } from '../photo/DefectPhotoPage';
+
+const pageComponents = { question: QuestionPage, report: ReportPage, review: ReviewPage };
 
 /** Shows the page that the stored session is at, so that a restart resumes at the same page. */
 export function CheckRunnerScreen({
@@ -26,8 +30,14 @@ export function CheckRunnerScreen({
   const showError = useErrorToast();
   const isFocused = useIsFocused();
   const { sessionId } = route.params;
-  const session = useSession(sessionId);
+  const session = useSessionValue(sessionId, ({ checklistId, version, state, endReason }) => ({
+    checklistId,
+    version,
+    state,
+    endReason,
+  }));
   const snapshot = useSessionSnapshot(session);
+  const page = useSessionValue(sessionId, (current) => snapshot && getPage(current, snapshot));
   const state = session?.state;
   const endReason = session?.endReason;
 
@@ -54,27 +64,20 @@ export function CheckRunnerScreen({
     if (!snapshot) void leaveCheck(runtime, sessionId);
   }, [runtime, sessionId, snapshot]);
 
-  if (!session || !snapshot) return null;
+  if (!snapshot || !page) return null;
 
   function dispatchEvent(event: RunnerEvent): void {
     dispatchRunnerEvent(runtime, sessionId, event).catch(showError);
   }
 
-  const { questionIndex } = session;
-  const question = snapshot.questions[questionIndex];
-  const check = { session, snapshot };
-  if (!question) return <ReviewPage {...check} onEvent={dispatchEvent} />;
-  if (!session.isReportingDefect) {
-    return <QuestionPage {...check} question={question} onEvent={dispatchEvent} />;
-  }
-  const finishReport = (isPhotoUnavailable: boolean): void =>
-    dispatchEvent({ type: 'finish_report', questionId: question.id, isPhotoUnavailable });
-  return (
-    <DefectPhotoPage
-      {...check}
-      question={question}
-      onBack={() => dispatchEvent({ type: 'open_page', questionIndex })}
-      onFinish={finishReport}
-    />
-  );
+  const Page = pageComponents[page];
+  return <Page sessionId={sessionId} snapshot={snapshot} onEvent={dispatchEvent} />;
+}
+
+function getPage(
+  { questionIndex, isReportingDefect }: CheckSession,
+  { questions }: ChecklistSnapshot,
+): keyof typeof pageComponents {
+  if (questionIndex >= questions.length) return 'review';
+  return isReportingDefect ? 'report' : 'question';
 }

@@ -1,63 +1,63 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import type { AnswerValue, SnapshotQuestion } from '@/api/schema';
-import { useConfirm } from '@/components/shared/ConfirmDialog';
 import { PressGuard } from '@/components/shared/PressGuard';
 import { ScrollScreen } from '@/components/shared/Screen';
+import { type ScrollViewRef, useScrollToTop } from '@/components/shared/useScrollToTop';
 import { Badge, Button, Chip } from '@/components/ui';
-import { getQuestionPhotos } from '@/domain/checkSession';
+import type { CheckSession } from '@/domain/checkSession';
 import { useSessionTruck } from '@/hooks/useSessions';
-import { playHaptic } from '@/services/haptics/haptics';
 import { spacing } from '@/theme';
 
 import { AnswerButtons } from './AnswerButtons';
 import { QuestionPrompt } from './QuestionPrompt';
-import { RunnerHeader, type RunnerPageProps } from './RunnerHeader';
+import { RunnerHeader } from './RunnerHeader';
+import type { RunnerPageProps } from './runnerPage';
+import { useCurrentQuestion } from './useCurrentQuestion';
 import { StaleTruckBanner } from '../parts/StaleTruckBanner';
 
-export function QuestionPage({
-  question,
-  ...pageProps
-}: RunnerPageProps & { question: SnapshotQuestion }): ReactElement {
-  const { t } = useTranslation();
-  const confirmAction = useConfirm();
-  const { session, snapshot, onEvent } = pageProps;
-  const truck = useSessionTruck(session);
-  const questionId = question.id;
-  const answer = session.answers[questionId];
-  const total = snapshot.questions.length;
-  const progress = t('driver.runner.progress', { number: session.questionIndex + 1, total });
-
-  /** A null `value` skips the question. */
-  async function answerQuestion(value: AnswerValue | null): Promise<void> {
-    playHaptic('answer');
-    const hasReport = !!answer?.note || getQuestionPhotos(session, questionId).length > 0;
-    if (hasReport && value !== answer?.value) {
-      const isConfirmed = await confirmAction({
-        title: t('driver.runner.discardTitle'),
-        message: t('driver.runner.discardMessage'),
-        confirmLabel: t('driver.runner.changeAnswer'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-    }
-    onEvent(value ? { type: 'answer', questionId, value } : { type: 'skip', questionId });
-  }
-
+export function QuestionPage(props: RunnerPageProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
     <ScrollScreen
-      contentKey={questionId}
-      header={<RunnerHeader {...pageProps} />}
-      footer={
-        <PressGuard key={questionId}>
-          <AnswerButtons onAnswer={(value) => void answerQuestion(value)} />
-        </PressGuard>
-      }
+      scrollViewRef={scrollViewRef}
+      header={<RunnerHeader {...props} />}
+      footer={<QuestionFooter {...props} />}
     >
+      <QuestionContent {...props} scrollViewRef={scrollViewRef} />
+    </ScrollScreen>
+  );
+}
+
+function QuestionFooter(props: RunnerPageProps): ReactElement | null {
+  const current = useCurrentQuestion(props);
+  if (!current) return null;
+  // The key also cancels a press that began on the previous question.
+  return (
+    <PressGuard key={current.question.id}>
+      <AnswerButtons onAnswer={(value) => void current.answerQuestion(value)} />
+    </PressGuard>
+  );
+}
+
+function QuestionContent({
+  scrollViewRef,
+  ...props
+}: RunnerPageProps & { scrollViewRef: ScrollViewRef }): ReactElement | null {
+  const { t } = useTranslation();
+  const current = useCurrentQuestion(props);
+  useScrollToTop(scrollViewRef, current?.question.id);
+  if (!current) return null;
+
+  const { session, question, answerQuestion } = current;
+  const { snapshot, onEvent } = props;
+  const total = snapshot.questions.length;
+  const progress = t('driver.runner.progress', { number: session.questionIndex + 1, total });
+  return (
+    <>
       <View style={styles.progressRow}>
         <Chip
           role="button"
@@ -70,7 +70,7 @@ export function QuestionPage({
         {question.mandatory ? (
           <Badge tone="info" label={t('common.mandatory')} />
         ) : (
-          <PressGuard key={questionId}>
+          <PressGuard key={question.id}>
             <Button
               variant="outline"
               size="sm"
@@ -85,11 +85,15 @@ export function QuestionPage({
         question={question}
         languages={snapshot.languages}
         progress={progress}
-        givenAnswer={answer?.value}
+        givenAnswer={session.answers[question.id]?.value}
       />
-      {session.questionIndex === 0 && <StaleTruckBanner truck={truck} />}
-    </ScrollScreen>
+      {session.questionIndex === 0 && <TruckStatus session={session} />}
+    </>
   );
+}
+
+function TruckStatus({ session }: { session: CheckSession }): ReactElement {
+  return <StaleTruckBanner truck={useSessionTruck(session)} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,20 +23,26 @@ import {
   Text,
 } from '@/components/ui';
 import { getUnansweredMandatoryQuestions, isPhotoRequired } from '@/domain/checkRunner';
-import { type CheckSession, getQuestionPhotos } from '@/domain/checkSession';
+import { getQuestionPhotos } from '@/domain/checkSession';
 import { hasDefect } from '@/domain/defectReport';
 import { evaluatePassRule } from '@/domain/passRule';
 import { getQuestionText } from '@/domain/questionText';
+import { useSession, useSessionValue } from '@/hooks/useSessions';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme';
 
-import { RunnerHeader, type RunnerPageProps } from './RunnerHeader';
+import { RunnerHeader } from './RunnerHeader';
+import type { RunnerPageProps } from './runnerPage';
+
+/** Fills a tall phone. The other rows render in the background, so that the page opens at once. */
+const INITIAL_ROW_COUNT = 10;
 
 export function ReviewPage(props: RunnerPageProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useIsCompact();
-  const { session, snapshot, onEvent } = props;
+  const { sessionId, snapshot, onEvent } = props;
+  const rowCount = useDeferredValue(snapshot.questions.length, INITIAL_ROW_COUNT);
   useAnnouncement(t('driver.review.title'));
   return (
     <ScrollScreen
@@ -52,7 +58,7 @@ export function ReviewPage(props: RunnerPageProps): ReactElement {
       </View>
       <PressGuard>
         <ListCard>
-          {snapshot.questions.map((question, questionIndex) => (
+          {snapshot.questions.slice(0, rowCount).map((question, questionIndex) => (
             <ListRow
               key={question.id}
               leading={<NumberTile value={questionIndex + 1} />}
@@ -61,7 +67,7 @@ export function ReviewPage(props: RunnerPageProps): ReactElement {
               onPress={() => onEvent({ type: 'open_page', questionIndex })}
             >
               <BadgeRow>
-                <AnswerBadges session={session} question={question} />
+                <AnswerBadges sessionId={sessionId} question={question} />
               </BadgeRow>
             </ListRow>
           ))}
@@ -72,29 +78,32 @@ export function ReviewPage(props: RunnerPageProps): ReactElement {
 }
 
 function SubmitAction({
-  session,
+  sessionId,
   snapshot: { questions },
   onEvent,
-}: RunnerPageProps): ReactElement {
+}: RunnerPageProps): ReactElement | null {
   const { t } = useTranslation();
+  const session = useSession(sessionId);
+  if (!session) return null;
 
-  function getBlockingReason(): string | null {
-    const count = getUnansweredMandatoryQuestions(session, questions).length;
+  const count = getUnansweredMandatoryQuestions(session, questions).length;
+  const needsPhoto = questions.some((question) => isPhotoRequired(session, question));
+  const willFail = evaluatePassRule(questions, session) !== 'passed';
+
+  function getWarning(): string | null {
     if (count > 0) return t('driver.review.unanswered', { count });
-    const needsPhoto = questions.some((question) => isPhotoRequired(session, question));
-    return needsPhoto ? t('driver.review.photoRequired') : null;
+    if (needsPhoto) return t('driver.review.photoRequired');
+    return willFail ? t('driver.review.willFail') : null;
   }
 
-  const blockingReason = getBlockingReason();
-  const willFail = evaluatePassRule(questions, session) !== 'passed';
-  const warning = blockingReason ?? (willFail ? t('driver.review.willFail') : null);
+  const warning = getWarning();
   return (
     <PressGuard>
       {warning && <Banner tone="warning">{warning}</Banner>}
       <Button
         size="lg"
         label={t('driver.review.submit')}
-        isDisabled={blockingReason !== null}
+        isDisabled={count > 0 || needsPhoto}
         onPress={() => onEvent({ type: 'submit' })}
       />
     </PressGuard>
@@ -102,30 +111,34 @@ function SubmitAction({
 }
 
 interface AnswerBadgesProps {
-  session: CheckSession;
+  sessionId: string;
   question: SnapshotQuestion;
 }
 
-function AnswerBadges({ session, question }: AnswerBadgesProps): ReactElement {
+function AnswerBadges({ sessionId, question }: AnswerBadgesProps): ReactElement {
   const { t } = useTranslation();
-  const answer = session.answers[question.id];
-  if (!answer) {
+  const answer = useSessionValue(sessionId, (session) => ({
+    value: session.answers[question.id]?.value,
+    isDefect: hasDefect(session, question),
+    photoCount: getQuestionPhotos(session, question.id).length,
+    needsPhoto: isPhotoRequired(session, question),
+  }));
+  if (!answer?.value) {
     return question.mandatory ? (
       <Badge tone="danger" label={t('common.unanswered')} />
     ) : (
       <Badge label={t('common.skipped')} />
     );
   }
-  const label = t(`common.${answer.value}`);
-  if (!hasDefect(session, question)) return <Badge tone="success" icon={Check} label={label} />;
+  const { value, isDefect, photoCount, needsPhoto } = answer;
+  const label = t(`common.${value}`);
+  if (!isDefect) return <Badge tone="success" icon={Check} label={label} />;
 
-  const count = getQuestionPhotos(session, question.id).length;
-  const needsPhoto = isPhotoRequired(session, question);
   return (
     <>
       <Badge tone="warning" icon={TriangleAlert} label={label} />
-      {count > 0 ? (
-        <Badge icon={Camera} label={t('common.photoCount', { count })} />
+      {photoCount > 0 ? (
+        <Badge icon={Camera} label={t('common.photoCount', { count: photoCount })} />
       ) : (
         <Badge
           tone={needsPhoto ? 'danger' : 'neutral'}

@@ -3,41 +3,43 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ChecklistSnapshot } from '@/api/schema';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { IconButton, ProgressBar } from '@/components/ui';
-import type { RunnerEvent } from '@/domain/checkRunner';
-import type { CheckSession } from '@/domain/checkSession';
+import { useSessionValue } from '@/hooks/useSessions';
 
-export interface RunnerPageProps {
-  session: CheckSession;
-  snapshot: ChecklistSnapshot;
-  onEvent: (event: RunnerEvent) => void;
-}
+import type { RunnerPageProps } from './runnerPage';
 
-export function RunnerHeader({ session, snapshot, onEvent }: RunnerPageProps): ReactElement {
+export function RunnerHeader(props: RunnerPageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { questionIndex } = session;
-  const questionCount = snapshot.questions.length;
-  const completedCount = Object.keys(session.answers).length + session.skippedQuestionIds.length;
-  const position = questionIndex < questionCount ? questionIndex + 1 : completedCount;
-  const openPreviousPage = (): void =>
-    onEvent({ type: 'open_page', questionIndex: questionIndex - 1 });
+  const { sessionId, snapshot, onEvent } = props;
+  const fleetNumber = useSessionValue(sessionId, ({ truck }) => truck.fleetNumber);
+  const hasPreviousPage = useSessionValue(sessionId, ({ questionIndex }) => questionIndex > 0);
   return (
     <ScreenHeader
-      title={session.truck.fleetNumber}
+      title={fleetNumber ?? ''}
       subtitle={snapshot.name}
-      onBack={questionIndex > 0 ? openPreviousPage : null}
+      onBack={hasPreviousPage ? () => onEvent({ type: 'open_previous_page' }) : null}
       headerAction={
         <IconButton icon={X} label={t('driver.runner.leave')} onPress={() => navigation.goBack()} />
       }
-      toolbar={
-        <ProgressBar
-          fraction={position / questionCount}
-          accessibilityLabel={t('driver.runner.progressLabel')}
-        />
-      }
+      toolbar={<RunnerProgress {...props} />}
+    />
+  );
+}
+
+function RunnerProgress({ sessionId, snapshot }: RunnerPageProps): ReactElement {
+  const { t } = useTranslation();
+  const questionCount = snapshot.questions.length;
+  const position = useSessionValue(sessionId, ({ questionIndex, answers, skippedQuestionIds }) =>
+    questionIndex < questionCount
+      ? questionIndex + 1
+      : Object.keys(answers).length + skippedQuestionIds.length,
+  );
+  return (
+    <ProgressBar
+      fraction={(position ?? 0) / questionCount}
+      accessibilityLabel={t('driver.runner.progressLabel')}
     />
   );
 }
