@@ -1,7 +1,7 @@
 import type { Language, Question, SnapshotQuestion } from '@/api/schema';
 
 import { LANGUAGES } from './languages';
-import { matchesSearch } from './textSearch';
+import { filterBySearch } from './textSearch';
 
 export const MINIMUM_QUESTION_LENGTH = 3;
 export const MAXIMUM_QUESTION_LENGTH = 200;
@@ -21,13 +21,10 @@ export function filterQuestions(
   { searchText, category }: QuestionFilter,
   getCategoryLabel: (category: string) => string,
 ): Question[] {
-  return questions.filter(
-    (question) =>
-      (category === null || question.category === category) &&
-      matchesSearch(searchText, [
-        ...Object.values(question.texts),
-        getCategoryLabel(question.category),
-      ]),
+  return filterBySearch(
+    questions.filter((question) => category === null || question.category === category),
+    searchText,
+    (question) => [...Object.values(question.texts), getCategoryLabel(question.category)],
   );
 }
 

@@ -1,9 +1,18 @@
-/** Whether each word of `searchText` occurs in `texts`, ignoring case, accents and separators. */
-export function matchesSearch(searchText: string, texts: readonly string[]): boolean {
+/** Survives normalisation, so that no word matches across two texts. */
+const TEXT_SEPARATOR = '\0';
+
+/** The items whose texts hold each word of `searchText`, ignoring case, accents and separators. */
+export function filterBySearch<Item>(
+  items: readonly Item[],
+  searchText: string,
+  getTexts: (item: Item) => string[],
+): Item[] {
   const words = searchText.split(/\s+/).map(normalizeText).filter(Boolean);
-  if (words.length === 0) return true;
-  const normalizedTexts = texts.map(normalizeText);
-  return words.every((word) => normalizedTexts.some((text) => text.includes(word)));
+  if (words.length === 0) return [...items];
+  return items.filter((item) => {
+    const text = normalizeText(getTexts(item).join(TEXT_SEPARATOR));
+    return words.every((word) => text.includes(word));
+  });
 }
 
 function normalizeText(text: string): string {

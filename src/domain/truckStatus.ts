@@ -1,6 +1,6 @@
 import type { TruckOverview } from '@/api/schema';
 
-import { matchesSearch } from './textSearch';
+import { filterBySearch } from './textSearch';
 
 export type TruckStatus =
   'lockedOut' | 'defects' | 'noChecklist' | 'checklistWithdrawn' | 'checked' | 'notChecked';
@@ -25,7 +25,7 @@ export function filterTrucks(trucks: TruckOverview[], filter: TruckFilter): Truc
 }
 
 export function searchTrucks(trucks: TruckOverview[], searchText: string): TruckOverview[] {
-  return trucks.filter(({ fleetNumber, model }) => matchesSearch(searchText, [fleetNumber, model]));
+  return filterBySearch(trucks, searchText, ({ fleetNumber, model }) => [fleetNumber, model]);
 }
 
 /** Lock-outs, then trucks with defects, then the rest. Each group keeps its order. */

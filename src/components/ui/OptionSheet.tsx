@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet } from 'react-native';
 
-import { matchesSearch } from '@/domain/textSearch';
+import { filterBySearch } from '@/domain/textSearch';
 import { colors, heights, radii, spacing, type Tone } from '@/theme';
 
 import { RowContent } from './ListRow';
@@ -47,9 +47,10 @@ export function OptionSheet<Value extends string | null>({
         />
       )}
       <FlatList
-        data={options.filter(({ label, description = '' }) =>
-          matchesSearch(searchText, [label, description]),
-        )}
+        data={filterBySearch(options, searchText, ({ label, description = '' }) => [
+          label,
+          description,
+        ])}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Caption style={styles.empty}>{t('common.noMatches')}</Caption>}
