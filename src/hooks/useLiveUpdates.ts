@@ -46,11 +46,12 @@ function createRefresher(runtime: Runtime, queryClient: QueryClient): (event: Li
     () => queryClient.invalidateQueries(),
     QUERY_REFRESH_INTERVAL_MS,
   );
-  return ({ type }) => {
+  return (event) => {
+    const { type } = event;
     if (type === 'heartbeat') return;
     refreshQueries();
     if (type === 'ready' || type === 'resync') void synchronizeWithServer(runtime);
-    if (type === 'checklist_changed') void refreshChecklists(runtime);
+    if (type === 'checklist_changed') void refreshChecklists(runtime, event.checklistId);
     // Not coalesced, so that a lock-out never waits for a slow earlier request.
     if (type === 'checklist_changed' || type === 'trucks_changed') {
       void runtime.truckRefresher.refreshFleet();

@@ -35,8 +35,14 @@ export async function downloadChecklist(
   }
 }
 
-export async function refreshChecklists(context: StoreContext): Promise<void> {
+/** Refreshes the downloaded checklist with `checklistId`, or all of them without it. */
+export async function refreshChecklists(
+  context: StoreContext,
+  checklistId?: string,
+): Promise<void> {
   await Promise.allSettled(
-    listDownloadedChecklists(context).map(({ qrToken }) => downloadChecklist(context, qrToken)),
+    listDownloadedChecklists(context)
+      .filter((snapshot) => checklistId === undefined || snapshot.checklistId === checklistId)
+      .map(({ qrToken }) => downloadChecklist(context, qrToken)),
   );
 }
