@@ -10,6 +10,12 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   setUserId: jest.fn(),
 }));
 
+const enablePromiseRejectionTracker = jest.fn<
+  void,
+  [{ onUnhandled: (id: number, reason: unknown) => void }]
+>();
+Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+
 beforeEach(() => jest.clearAllMocks());
 
 test('does not use Crashlytics in a build without a Firebase app', () => {
@@ -24,6 +30,15 @@ test('clears the user ID with an empty string', () => {
   createCrashlyticsReporter().setUserId(null);
 
   expect(setUserId).toHaveBeenCalledWith('crashlytics', '');
+});
+
+test('reports an unhandled promise rejection', () => {
+  const error = new TypeError('value is undefined');
+  createCrashlyticsReporter();
+
+  enablePromiseRejectionTracker.mock.lastCall?.[0].onUnhandled(1, error);
+
+  expect(recordError).toHaveBeenCalledWith('crashlytics', error);
 });
 
 test('omits the content of a thrown value that is not an Error', () => {
