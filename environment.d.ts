@@ -11,6 +11,7 @@ declare namespace NodeJS {
     E2E_PORT?: string;
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_DEV_API_PORT?: string;
+    EXPO_PUBLIC_PRIVACY_POLICY_URL?: string;
     GOOGLE_SERVICES_JSON?: string;
     GOOGLE_SERVICES_PLIST?: string;
     PATH?: string;

@@ -37,6 +37,7 @@ const services: AppServices = {
   connectivity: createDeviceConnectivity(),
   clock: systemClock,
   createUuid: randomUUID,
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
 };
 
 function Root(): ReactElement {

@@ -38,6 +38,7 @@ export async function createSimulation(
     connectivity: device.connectivity,
     clock: device.clock,
     createUuid: randomUUID,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
   };
   return { device, services };
 }

@@ -28,4 +28,6 @@ export interface AppServices {
   clock: Clock;
   crashReporter: CrashReporter;
   createUuid: () => string;
+  /** The policy of whoever runs the server. */
+  privacyPolicyUrl?: string;
 }

@@ -10,6 +10,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/routes';
 import { createAccountFields, getNextKeyProps } from '@/screens/parts/accountFields';
 import { FormScreen } from '@/screens/parts/FormScreen';
+import { PrivacyPolicyLink } from '@/screens/parts/PrivacyPolicyLink';
 import { signUp } from '@/workflows/authentication';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
@@ -57,6 +58,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
             returnKeyType="go"
             onSubmitEditing={submitForm}
           />
+          <PrivacyPolicyLink />
         </>
       )}
     </FormScreen>

@@ -16,6 +16,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/routes';
+import { PrivacyPolicyLink } from '@/screens/parts/PrivacyPolicyLink';
 import { changeLanguage } from '@/workflows/authentication';
 
 import { DefectMailRow } from './DefectMailRow';
@@ -89,6 +90,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListCard>
+      <PrivacyPolicyLink />
       <Caption isCentered>Prelift {Constants.expoConfig?.version}</Caption>
       {isChoosingLanguage && (
         <LanguageSheet
