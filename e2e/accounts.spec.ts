@@ -5,10 +5,14 @@ import { getData, signIn } from '@dev/seeding/apiUser';
 import { AccountPage } from './pages/accountPage';
 import { DriverPage } from './pages/driverPage';
 import { test as baseTest, expect } from './support/fixtures';
-import { API_URL } from './support/settings';
+import { waitForMail } from './support/mailbox';
+import { API_URL, SECOND_API_URL, SECOND_APP_URL } from './support/settings';
+import { TestOrganisation } from './support/testOrganisation';
 
 const UPLOAD_URL = `${API_URL}/sessions`;
 const NEW_PASSWORD = 'another password';
+/** The server holds a defect mail for a minute, so that its photos can arrive. */
+const DEFECT_MAIL_TIMEOUT_MS = 90_000;
 
 const test = baseTest.extend<{ app: AccountPage; appWithUnsentResult: AccountPage }>({
   app: ({ device }, provide) => provide(new AccountPage(device)),
@@ -176,4 +180,74 @@ test('the last manager cannot delete their account', async ({ app, organisation:
   await app.deleteAccount(manager.password);
 
   await expect(app.getText(app.t('errors.last_manager'))).toBeVisible();
+});
+
+test('a driver moves to another site, and the previous manager sends what a shared phone kept', async ({
+  appWithUnsentResult: sharedPhone,
+  openDevice,
+  organisation: { driver, manager },
+}) => {
+  const nextSite = await TestOrganisation.create('en');
+  const ownPhone = new AccountPage(await openDevice());
+  await ownPhone.signIn(driver);
+
+  await ownPhone.openSettings();
+  await ownPhone.openLeaveDialog(driver.password);
+  await ownPhone.confirmDialog('Leave');
+  await ownPhone.joinOrganisation(nextSite.details.inviteCode);
+  await expect(ownPhone.getButton('Start check')).toBeVisible();
+
+  await expect(sharedPhone.getText('You were signed out')).toBeVisible();
+  await sharedPhone.page.unroute(UPLOAD_URL);
+  await sharedPhone.signIn(driver);
+  await sharedPhone.signOut();
+  await sharedPhone.signIn(manager);
+  await sharedPhone.openSettings();
+  await sharedPhone.pressButton('Send on their behalf');
+  await expect(sharedPhone.getText('Everything is sent')).toBeVisible();
+
+  const params = { query: { driverId: driver.id } };
+  const { items } = await getData(manager.api.GET('/history', { params }));
+  expect(items).toMatchObject([{ driver: { displayName: driver.displayName } }]);
+  expect((await getData(nextSite.manager.api.GET('/history'))).items).toEqual([]);
+});
+
+test.describe('on a server that sends mail', () => {
+  test.use({ baseURL: SECOND_APP_URL });
+
+  test('a former manager resets the password with a mailed code', async ({ app, organisation }) => {
+    const { driver, manager } = organisation;
+    const params = { path: { id: driver.id } };
+    for (const role of ['manager', 'driver'] as const) {
+      await getData(manager.api.PATCH('/members/{id}', { params, body: { role } }));
+    }
+
+    await app.getField('Email').fill(driver.email);
+    await app.pressButton('Forgot password?');
+    await expect(app.getText(/unless they have had that role/)).toBeVisible();
+    await app.pressButton('Email me a code');
+    const [code] = /^[A-Z\d]{8}$/m.exec(await waitForMail(driver.email))!;
+    await app.submitResetCode(code, NEW_PASSWORD);
+
+    await expect(app.getButton('Start check')).toBeVisible();
+    const { id } = await signIn(API_URL, { email: driver.email, password: NEW_PASSWORD });
+    expect(id).toBe(driver.id);
+  });
+
+  test('a manager who chooses all defects is mailed a minor one', async ({ app, organisation }) => {
+    test.slow();
+    const { manager, driver } = organisation;
+    const { truck, questions } = await organisation.createTruckWithChecklist([{}]);
+    await app.signIn(manager);
+
+    await app.openSetting('Defect emails');
+    await app.selectOption('All defects');
+    await expect
+      .poll(() => getData(manager.api.GET('/me/defect-mail')))
+      .toMatchObject({ preference: 'all' });
+    const defects = questions.map(({ id }) => ({ questionId: id }));
+    await organisation.uploadCheck(truck, { defects }, await signIn(SECOND_API_URL, driver));
+
+    expect(await waitForMail(manager.email, DEFECT_MAIL_TIMEOUT_MS)).toContain(truck.fleetNumber);
+  });
 });

@@ -31,6 +31,10 @@ export class AccountPage extends AppPage {
     await this.getField(this.t('auth.email')).fill(email);
     await this.pressButton(this.t('auth.forgot.link'));
     await this.pressButton(this.t('auth.forgot.enterCode'));
+    await this.submitResetCode(code, newPassword);
+  }
+
+  async submitResetCode(code: string, newPassword: string) {
     await this.getField(this.t('auth.code')).fill(code);
     await this.getField(this.t('auth.newPassword')).fill(newPassword);
     await this.pressButton(this.t('auth.reset.submit'));
@@ -58,6 +62,13 @@ export class AccountPage extends AppPage {
   async submitDeletion() {
     await this.pressButton(this.t('account.delete.title'));
     await this.confirmDialog(this.t('account.delete.confirm'));
+  }
+
+  /** Starts in Settings, or on a deactivated member's home screen. */
+  async openLeaveDialog(password: string) {
+    await this.pressRow(this.t('account.leave.title'));
+    await this.getField(this.t('auth.password')).fill(password);
+    await this.pressButton(this.t('account.leave.title'));
   }
 
   openTeam() {

@@ -113,6 +113,34 @@ test('a driver’s settings', async ({ app, device, organisation, captureScreen 
   await captureScreen('account-sign-in-revoked', t('auth.revoked.title'));
   await app.signIn(organisation.driver);
   await captureScreen('account-inactive', t('account.inactive.title'));
+  await app.openLeaveDialog(organisation.driver.password);
+  await captureScreen('account-leave-inactive-dialog', t('account.leave.confirmTitle'));
+});
+
+test('leaving an organisation', async ({ app, device, organisation, captureScreen }) => {
+  const { t } = app;
+  const { driver, manager } = organisation;
+  await app.signIn(driver);
+  await app.openSettings();
+  await app.getText(t('account.leave.title')).scrollIntoViewIfNeeded();
+  await captureScreen('account-settings-leave');
+  await app.openLeaveDialog(driver.password);
+  await captureScreen('account-leave-dialog', t('account.leave.confirmTitle'));
+  await app.confirmDialog(t('common.cancel'));
+  await captureScreen('account-leave', t('account.leave.introduction'));
+  await app.pressButton(t('account.leave.title'));
+  await app.confirmDialog(t('account.leave.confirm'));
+  await captureScreen('account-leave-done', t('account.leave.done'));
+
+  await device.restartApp();
+  await app.signOut();
+  await app.signIn(manager);
+  await app.openMember(driver);
+  await captureScreen('account-member-former', t('errors.account_deleted'));
+  await device.restartApp();
+  await app.openSettings();
+  await app.openLeaveDialog(manager.password);
+  await captureScreen('account-leave-only-member-dialog', t('account.leave.confirmTitle'));
 });
 
 test('an unsent result', async ({ app, device, organisation, captureScreen }) => {
