@@ -43,7 +43,9 @@ export class AccountPage extends AppPage {
   /** Starts on a home screen. */
   async openSetting(title: string) {
     await this.openSettings();
-    await this.pressRow(title);
+    // An exact match, because "Leave organisation" contains the title of another row.
+    const has = this.page.getByText(title, { exact: true });
+    await this.page.getByRole('button').filter({ has }).click();
   }
 
   async changePassword(currentPassword: string, newPassword: string) {

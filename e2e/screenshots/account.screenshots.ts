@@ -177,7 +177,7 @@ test('a manager’s settings', async ({ app, device, organisation: { manager }, 
   await app.signIn(manager);
   await app.openSettings();
   await captureScreen('account-settings-manager', t('settings.defectMail.notConfigured'));
-  await app.pressRow(t('team.organisation.title'));
+  await app.getText(t('team.organisation.title')).click();
   await app.pressButton(t('team.organisation.addLanguage', { name: 'Polski' }));
   await captureScreen('account-organisation', t('team.organisation.republish'));
   await app.pressRow(t('team.organisation.timeZone'));
