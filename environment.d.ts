@@ -17,5 +17,6 @@ declare namespace NodeJS {
     PATH?: string;
     PGUSER?: string;
     PHOTO_DIRECTORY?: string;
+    SCREENSHOT_PROFILES?: string;
   }
 }

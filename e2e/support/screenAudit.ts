@@ -75,3 +75,32 @@ function findLayoutViolations(minimumTargetSize: number): string[] {
   }
   return violations;
 }
+
+/**
+ * Lists truncated texts and words that break across lines. They are warnings, because a long name
+ * may do either. Runs in the browser.
+ */
+export function findTextWarnings(): string[] {
+  const warnings = new Set<string>();
+
+  function isBroken(node: Node, { index, 0: word }: RegExpExecArray) {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+  }
+
+  for (const element of document.querySelectorAll<HTMLElement>('div[dir], h1[dir]')) {
+    if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) continue;
+    const { scrollWidth, clientWidth, scrollHeight, clientHeight } = element;
+    const isOverflowing = scrollWidth > clientWidth || scrollHeight > clientHeight + 2;
+    if (isOverflowing && getComputedStyle(element).textOverflow === 'ellipsis')
+      warnings.add(`truncated "${element.innerText}"`);
+    for (const node of element.childNodes) {
+      for (const match of node.nodeValue?.matchAll(/\p{L}+/gu) ?? []) {
+        if (isBroken(node, match)) warnings.add(`broken word "${match[0]}"`);
+      }
+    }
+  }
+  return [...warnings];
+}

@@ -7,12 +7,17 @@ import { ROOT_DIRECTORY } from '@dev/scripts/environment';
 
 import { test as baseTest, expect } from './fixtures';
 import { getDemoManager } from './loadDemoOrganisation';
-import { auditScreen } from './screenAudit';
+import { auditScreen, findTextWarnings } from './screenAudit';
 import { AppPage } from '../pages/appPage';
 
 const LIST_LAYOUT_DELAY_MS = 200;
 
 type CaptureFunction = (name: string, expectedText?: string | RegExp) => Promise<void>;
+
+export interface ScreenshotOptions {
+  /** The system text size, where 2 is 200%. */
+  fontScale: number;
+}
 
 interface ScreenshotFixtures {
   /** A manager of the demo organisation, whose data all tests share and none may change. */
@@ -44,7 +49,14 @@ function waitForImages(page: Page) {
   );
 }
 
-export const test = baseTest.extend<ScreenshotFixtures>({
+export const test = baseTest.extend<ScreenshotOptions & ScreenshotFixtures>({
+  fontScale: [1, { option: true }],
+
+  page: async ({ page, fontScale }, provide) => {
+    await page.addInitScript((scale) => void (window.simulatedFontScale = scale), fontScale);
+    await provide(page);
+  },
+
   demoManager: ({ language }, provide) => provide(getDemoManager(language)),
 
   capturePendingScreen: ({ page, device, language }, provide, { project }) =>
@@ -57,6 +69,8 @@ export const test = baseTest.extend<ScreenshotFixtures>({
         animations: 'disabled',
       });
       expect.soft(await auditScreen(page), `violations on ${name}`).toEqual([]);
+      for (const warning of await page.evaluate(findTextWarnings))
+        console.warn(`${project.name}/${name}: ${warning}`);
     }),
 
   captureScreen: async ({ page, device, language, capturePendingScreen }, provide) => {
