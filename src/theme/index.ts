@@ -25,8 +25,8 @@ export const colors = {
   dangerDark: '#7f1d1d',
   viewfinder: '#0f172a',
   scrim: 'rgba(15, 23, 42, 0.6)',
-  highlight: 'rgba(255, 255, 255, 0.18)',
-  highlightPressed: 'rgba(255, 255, 255, 0.34)',
+  highlight: 'rgba(255, 255, 255, 0.15)',
+  highlightPressed: 'rgba(255, 255, 255, 0.27)',
   transparent: 'transparent',
 } as const;
 
