@@ -112,3 +112,21 @@ describe('without the assigned checklist', () => {
     expect(screen.getByText('1 of 3')).toBeVisible();
   });
 });
+
+test('going back while the check is being stored keeps the home screen', async () => {
+  const device = await openDriverHome();
+  const { keyValueStorage } = device;
+  const setItem = keyValueStorage.setItem.bind(keyValueStorage);
+  const writeDelayMs = 60_000;
+  jest.spyOn(keyValueStorage, 'setItem').mockImplementation(async (key, value) => {
+    if (key.includes(':session:'))
+      await new Promise((resolve) => setTimeout(resolve, writeDelayMs));
+    await setItem(key, value);
+  });
+  await tapTruckFromHome(device);
+
+  await pressButton('Back');
+  await advanceTime(writeDelayMs);
+
+  expect(screen.getByRole('button', { name: 'Continue check' })).toBeVisible();
+});

@@ -29,7 +29,9 @@ export function TapTruckScreen({ navigation }: ScreenProps<'TapTruck'>): ReactEl
   const [notice, setNotice] = useState<TruckNotice | null>(null);
 
   async function openRunner(target: CheckTarget): Promise<void> {
-    navigation.replace('CheckRunner', { sessionId: await startCheck(runtime, target, language) });
+    const sessionId = await startCheck(runtime, target, language);
+    // If the driver has gone back meanwhile, `replace` would remove the home screen.
+    if (navigation.isFocused()) navigation.replace('CheckRunner', { sessionId });
   }
 
   async function handleIdentification(result: TruckIdentification): Promise<void> {
