@@ -143,6 +143,30 @@ test('first checklist and unpublished changes', async ({ app, organisation, capt
   await captureScreen('checklists-qr-withdrawn', t('catalogue.qr.unpublishedTitle'));
 });
 
+test('reassigning trucks', async ({ app, organisation, captureScreen }) => {
+  const { t } = app;
+  const { checklist, questions } = await organisation.createTruckWithChecklist([{}]);
+  const { id, name } = await organisation.createPublishedChecklist(questions, { name: 'Winter' });
+  await organisation.createTruck({ checklistId: id });
+  await organisation.createTruck({ checklistId: id });
+  const params = { path: { id } };
+  await getData(organisation.manager.api.POST('/checklists/{id}/withdraw', { params, body: {} }));
+  await app.signIn(organisation.manager);
+  await app.openChecklists();
+  await app.pressTitle(name);
+  await app.pressButton(t('catalogue.checklistMenu.open'));
+  await captureScreen('checklists-menu-withdrawn', t('catalogue.checklistMenu.actions.reassign'));
+  await app.pressButton(t('catalogue.checklistMenu.actions.reassign'));
+  await app.selectFieldOption(t('fleet.truck.checklist'), checklist.name);
+  await captureScreen('checklists-reassign', 'FL-2');
+  await app.pressButton(t('fleet.assign.selectAll'));
+  await app.pressButton(t('fleet.assign.action', { count: 2 }));
+  await captureScreen(
+    'checklists-reassigned',
+    t('fleet.assign.done', { count: 2, name: checklist.name }),
+  );
+});
+
 test('loading and offline', async ({ app, demoManager, page, capturePendingScreen }) => {
   await app.signIn(demoManager);
   await page.route('**/questions', () => undefined);

@@ -65,3 +65,16 @@ test('tap truck', async ({ site, organisation, device, captureScreen }) => {
   await driver.startCheck(truck);
   await captureScreen('tap-checklist-withdrawn', t('driver.tap.checklist_withdrawn.title'));
 });
+
+test('leaving while a check starts', async ({ readySite: { driver, t, truck }, captureScreen }) => {
+  await driver.pressButton(t('driver.startCheck'));
+  await driver.getButton(t('common.back')).evaluate((backButton: HTMLElement) => {
+    const storeItem = localStorage.setItem.bind(localStorage);
+    Storage.prototype.setItem = (key, value) => {
+      storeItem(key, value);
+      if (key.startsWith('prelift:session:')) backButton.click();
+    };
+  });
+  await driver.device.tapModule(truck.nfcModuleId);
+  await captureScreen('driver-home-continue', t('driver.home.continueCheck'));
+});

@@ -1,6 +1,7 @@
 import { getData } from '@dev/seeding/apiUser';
 
 import { questions, test } from './driverFixtures';
+import { expect } from '../support/fixtures';
 
 test('check with a defect', async ({ readySite: { driver, t, truck }, device, captureScreen }) => {
   await driver.startCheck(truck);
@@ -160,4 +161,13 @@ test('unusable pass', async ({ readySite, organisation, device, captureScreen })
   await captureScreen('driver-home-upload-error', t('driver.home.failed', { count: 1 }));
   await driver.openSettings();
   await captureScreen('settings-upload-error', t('uploads.errors.refused'));
+});
+
+test('damaged check', async ({ site: { driver, t }, device, pageErrors, captureScreen }) => {
+  await device.page.evaluate(() => localStorage.setItem('prelift:session:damaged', '{'));
+  await device.restartApp();
+  await driver.openSettings();
+  await driver.getText(t('uploads.unreadable', { count: 1 })).scrollIntoViewIfNeeded();
+  await captureScreen('settings-damaged-check');
+  expect(pageErrors.splice(0)).toHaveLength(1);
 });

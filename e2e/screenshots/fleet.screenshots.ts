@@ -1,4 +1,5 @@
 import type { DefectPage } from '@/api/schema';
+import { getData } from '@dev/seeding/apiUser';
 
 import { FleetPage } from '../pages/fleetPage';
 import { expect } from '../support/fixtures';
@@ -81,8 +82,13 @@ test('defects', async ({ app, demoManager, captureScreen }) => {
   await captureScreen('fleet-resolve-note-missing');
   await app.goBack();
   await app.goBack();
-  await app.selectOption(t('fleet.defects.resolved'));
+  await app.selectOption(t('fleet.defects.tabs.resolved'));
   await captureScreen('fleet-defects-resolved');
+  await expect(async () => {
+    await app.page.mouse.move(160, 400);
+    await app.page.mouse.wheel(0, 300);
+    await expect(app.getRow('YD-04')).toBeVisible({ timeout: 500 });
+  }).toPass();
   await app.pressRow('YD-04');
   await captureScreen('fleet-defect-resolved');
 });
@@ -119,6 +125,21 @@ test('releasing a truck', async ({ app, organisation, captureScreen }) => {
   await app.device.setOnline(true);
   await app.pressButton(t('fleet.resolve.submitAndRelease'));
   await captureScreen('fleet-resolve-released');
+});
+
+test('a defect that another manager resolves', async ({ app, organisation, captureScreen }) => {
+  const { api } = organisation.manager;
+  const { truck, questions } = await organisation.createTruckWithChecklist([
+    { onNotOk: 'shutdown' },
+  ]);
+  await organisation.uploadCheck(truck, { defects: [{ questionId: questions[0]!.id }] });
+  await app.signIn(organisation.manager);
+  await app.openDefects();
+  await app.fillResolution('Replaced the brake hose.');
+  const { items } = await getData(api.GET('/defects'));
+  const params = { path: { id: items[0]!.id } };
+  await getData(api.POST('/defects/{id}/resolve', { params, body: { note: 'Brakes bled.' } }));
+  await captureScreen('fleet-resolve-already-resolved', app.t('errors.defect_already_resolved'));
 });
 
 test('lock-out toast and missing records', async ({ app, organisation, captureScreen }) => {

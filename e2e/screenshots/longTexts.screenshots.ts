@@ -131,7 +131,7 @@ test('defects', async ({ site, device, language, captureScreen, captureScreenEnd
   await captureScreen('long-resolve-released', t('fleet.resolve.after.released.message'));
   await device.restartApp();
   await app.openDefects();
-  await app.selectOption(t('fleet.defects.resolved'));
+  await app.selectOption(t('fleet.defects.tabs.resolved'));
   await captureScreen('long-defects-resolved');
   await app.pressRow(LONG_TEXTS.fleetNumber);
   await app.waitForContent();

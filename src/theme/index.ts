@@ -85,6 +85,9 @@ export const fonts = {
   bold: 'Inter-Bold',
 } as const;
 
+/** Limits text in the title bar, in buttons and in filters, which do not scroll out of the way. */
+export const MAXIMUM_CONTROL_FONT_SCALE = 1.5;
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },

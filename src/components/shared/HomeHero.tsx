@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-import { colors, spacing } from '@/theme';
+import { colors, MAXIMUM_CONTROL_FONT_SCALE, spacing } from '@/theme';
 
 import { useIsCompact } from './useIsCompact';
 
@@ -20,7 +20,12 @@ export function HomeHero({ overline, title, onOpenSettings }: HomeHeroProps): Re
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text variant="notice" color={colors.textInverse} numberOfLines={1}>
+        <Text
+          variant="notice"
+          color={colors.textInverse}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+        >
           {overline}
         </Text>
         <Text role="heading" variant={variant} color={colors.textInverse} numberOfLines={2}>

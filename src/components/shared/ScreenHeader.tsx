@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Caption, IconButton, Text } from '@/components/ui';
-import { colors, heights, spacing } from '@/theme';
+import { colors, heights, MAXIMUM_CONTROL_FONT_SCALE, spacing } from '@/theme';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -42,11 +42,21 @@ export function ScreenHeader({
           )}
         </View>
         <View style={styles.titles}>
-          <Text role="heading" variant="action" isCentered numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="action"
+            isCentered
+            maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {!!subtitle && (
-            <Caption isCentered numberOfLines={1}>
+            <Caption
+              isCentered
+              maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+              numberOfLines={1}
+            >
               {subtitle}
             </Caption>
           )}

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { IconTile, Text } from '@/components/ui';
+import { IconTile, isTextLarge, Text } from '@/components/ui';
 import { colors, spacing, type Tone } from '@/theme';
 
 import { useAnnouncement } from './useAnnouncement';
@@ -14,6 +14,7 @@ export interface StateMessageProps {
   title: string;
   /** What to do next. */
   message: string;
+  isBusy?: boolean;
   /** A button. */
   children?: ReactNode;
 }
@@ -24,13 +25,14 @@ export function StateMessage({
   tone,
   title,
   message,
+  isBusy = false,
   children,
 }: StateMessageProps): ReactElement {
   const isCompact = useIsCompact();
   useAnnouncement(title);
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      <IconTile icon={icon} tone={tone} size={isCompact ? 'lg' : 'xl'} />
+      {!isTextLarge() && <IconTile icon={icon} tone={tone} size={isCompact ? 'lg' : 'xl'} />}
       <View style={styles.texts}>
         <Text role="heading" variant="title" isCentered>
           {title}
@@ -39,6 +41,7 @@ export function StateMessage({
           {message}
         </Text>
       </View>
+      {isBusy && <ActivityIndicator aria-hidden size="large" color={colors.primary700} />}
       {!!children && <View style={styles.actions}>{children}</View>}
     </View>
   );

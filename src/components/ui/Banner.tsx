@@ -7,9 +7,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 
-import { heights, radii, spacing, type Tone, tones } from '@/theme';
+import { heights, MAXIMUM_CONTROL_FONT_SCALE, radii, spacing, type Tone, tones } from '@/theme';
 
 import { Icon } from './Icon';
+import { isTextLarge } from './isTextLarge';
 import { Text } from './Text';
 
 const defaultIcons: Record<Tone, LucideIcon> = {
@@ -26,8 +27,6 @@ interface BannerProps {
   title?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** Truncates the message. */
-  numberOfLines?: number;
   onPress?: () => void;
 }
 
@@ -36,7 +35,6 @@ export function Banner({
   title,
   tone = 'info',
   icon = defaultIcons[tone],
-  numberOfLines,
   onPress,
 }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
@@ -46,20 +44,26 @@ export function Banner({
   useEffect(() => {
     if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
+  // An error is usually fixed above the main action, which must stay in view.
+  const maxFontSizeMultiplier = tone === 'danger' ? MAXIMUM_CONTROL_FONT_SCALE : undefined;
   const style = [styles.banner, { backgroundColor: background }];
   const content = (
     <>
-      <Icon icon={icon} size={20} color={foreground} />
+      {!isTextLarge() && <Icon icon={icon} size={20} color={foreground} />}
       <View style={styles.message}>
         {!!title && (
-          <Text variant="bodyStrong" color={foreground}>
+          <Text
+            variant="bodyStrong"
+            color={foreground}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
             {title}
           </Text>
         )}
         <Text
           variant={title ? 'caption' : 'notice'}
           color={foreground}
-          numberOfLines={numberOfLines}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
         >
           {children}
         </Text>

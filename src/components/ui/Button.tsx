@@ -8,9 +8,18 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colors, heights, radii, shadows, spacing, tones } from '@/theme';
+import {
+  colors,
+  heights,
+  MAXIMUM_CONTROL_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+  tones,
+} from '@/theme';
 
 import { Icon } from './Icon';
+import { isTextLarge } from './isTextLarge';
 import { Text } from './Text';
 
 interface Appearance {
@@ -107,10 +116,16 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={appearance.foreground} />}
-      {!isBusy && icon && (
+      {!isBusy && icon && !isTextLarge() && (
         <Icon icon={icon} size={iconSize} color={appearance.foreground} style={styles.icon} />
       )}
-      <Text variant={textVariant} color={appearance.foreground} isCentered style={styles.label}>
+      <Text
+        variant={textVariant}
+        color={appearance.foreground}
+        isCentered
+        maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

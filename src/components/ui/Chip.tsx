@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, heights, radii, spacing, tones } from '@/theme';
+import { colors, heights, MAXIMUM_CONTROL_FONT_SCALE, radii, spacing, tones } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,7 +38,13 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}

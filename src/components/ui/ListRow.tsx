@@ -7,6 +7,7 @@ import { colors, heights, radii, spacing, type Tone } from '@/theme';
 
 import { Card } from './Card';
 import { IconTile } from './IconTile';
+import { isTextLarge } from './isTextLarge';
 import { Caption, Text } from './Text';
 
 /** A longer title takes the row's whole width, which moves the badge below it. */
@@ -37,11 +38,12 @@ export function RowContent({
   trailing,
   children,
 }: RowContentProps): ReactElement {
+  const isWide = title.length > MAXIMUM_SHORT_TITLE_LENGTH || isTextLarge();
   return (
     <View style={styles.content}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isTextLarge() && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={[styles.texts, title.length > MAXIMUM_SHORT_TITLE_LENGTH && styles.wide]}>
+        <View style={[styles.texts, isWide && styles.wide]}>
           <Text variant="bodyStrong">{title}</Text>
           {!!subtitle && <Caption>{subtitle}</Caption>}
           {!!children && <View style={styles.details}>{children}</View>}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, heights, radii, typography } from '@/theme';
+import { colors, heights, MAXIMUM_CONTROL_FONT_SCALE, radii, typography } from '@/theme';
 
 import { IconButton } from './IconButton';
 
@@ -27,6 +27,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCapitalize="none"
         returnKeyType="search"
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
         style={styles.input}
       />
       {props.value !== '' && (

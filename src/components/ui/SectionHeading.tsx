@@ -23,5 +23,5 @@ export function SectionHeading({ title, trailing }: SectionHeadingProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, heights, radii, shadows, spacing } from '@/theme';
+import { colors, heights, MAXIMUM_CONTROL_FONT_SCALE, radii, shadows, spacing } from '@/theme';
 
 import { Text } from './Text';
 
@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? colors.text : colors.textSecondary}
                 isCentered
+                maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.input - 2,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },

@@ -23,15 +23,17 @@ export function Text({
   variant = 'body',
   color = colors.text,
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
-  const maximumScale = MAXIMUM_FONT_SIZE / typography[variant].fontSize;
+  const maximumScale = maxFontSizeMultiplier ?? MAXIMUM_FONT_SIZE / typography[variant].fontSize;
   // Android scales an explicit line height past that limit.
   const isCapped = Platform.OS === 'android' && PixelRatio.getFontScale() > maximumScale;
   return (
     <NativeText
       maxFontSizeMultiplier={maximumScale}
+      android_hyphenationFrequency="normal"
       style={[
         typography[variant],
         { color },

@@ -10,6 +10,7 @@ export { Gradient } from './Gradient';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Input } from './Input';
+export { isTextLarge } from './isTextLarge';
 export { ListCard, ListRow, RowContent } from './ListRow';
 export {
   ReducedMotionProvider,

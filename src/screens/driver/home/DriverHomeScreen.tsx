@@ -78,8 +78,17 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
         .map((session) => (
           <TruckInUseCard key={session.id} session={session} />
         ))}
+      {!!runningCheckId && (
+        <Card>
+          <RowContent
+            icon={ClipboardCheck}
+            title={t('driver.home.runningTitle')}
+            subtitle={t('driver.home.runningMessage')}
+          />
+        </Card>
+      )}
       {lastCheck && <LastCheckCard session={lastCheck} />}
-      {!lastCheck && hasChecklists && (
+      {!lastCheck && !runningCheckId && hasChecklists && (
         <Card>
           <RowContent
             icon={Forklift}

@@ -8,7 +8,8 @@ import { useConfirm } from '@/components/shared/ConfirmDialog';
 import { PressGuard } from '@/components/shared/PressGuard';
 import { Screen } from '@/components/shared/Screen';
 import { useAnnouncement } from '@/components/shared/useAnnouncement';
-import { Banner, Button, Input, Text } from '@/components/ui';
+import { useIsCompact } from '@/components/shared/useIsCompact';
+import { Banner, Button, Input, isTextLarge, Text } from '@/components/ui';
 import { type CheckSession, getQuestionPhotos } from '@/domain/checkSession';
 import { MAXIMUM_NOTE_LENGTH } from '@/domain/defectReport';
 import { getQuestionText } from '@/domain/questionText';
@@ -24,8 +25,7 @@ import { PhotoCamera } from './PhotoCamera';
 import { useDefectNote } from './useDefectNote';
 import { CameraProblem, CameraRecoveryButton, isCameraUnavailable } from '../parts/CameraProblem';
 
-/** More lines would push the shutter off a short phone's screen. */
-const MAXIMUM_QUESTION_LINE_COUNT = 4;
+const LONG_QUESTION_LENGTH = 90;
 
 interface DefectPhotoPageProps {
   session: CheckSession;
@@ -46,6 +46,7 @@ export function DefectPhotoPage({
   const runtime = useRuntime();
   const confirmAction = useConfirm();
   const showError = useErrorToast();
+  const isCompact = useIsCompact();
   const access = useCameraAccess();
   const { note, setNote, saveNote } = useDefectNote(session, question.id);
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
@@ -58,10 +59,13 @@ export function DefectPhotoPage({
 
   const { text } = getQuestionText(question.texts, useLanguage(), snapshot.languages);
   const answerValue = session.answers[question.id]?.value;
+  const answer = answerValue ? t(`common.${answerValue}`) : '';
   const photos = getQuestionPhotos(session, question.id);
   const isRunning = session.state === 'in_progress';
   const needsPhoto = isRunning && photos.length === 0;
   const hasCameraProblem = isCameraUnavailable(access) && !capturedUri;
+  // Above the camera, a tall question would push the shutter off the screen.
+  const isQuestionBelowCamera = isTextLarge() || (isCompact && text.length > LONG_QUESTION_LENGTH);
 
   function discardCapture(uri: string): void {
     setCapturedUri(null);
@@ -122,12 +126,14 @@ export function DefectPhotoPage({
 
   return (
     <Screen title={t('driver.photo.title')} onBack={onBack} footer={footer}>
-      <Banner tone="warning" numberOfLines={MAXIMUM_QUESTION_LINE_COUNT}>
-        {text}{' '}
-        <Text variant="notice" color={tones.warning.foreground} style={styles.answer}>
-          {answerValue && t(`common.${answerValue}`)}
-        </Text>
-      </Banner>
+      {!isQuestionBelowCamera && (
+        <Banner tone="warning">
+          {text}{' '}
+          <Text variant="notice" color={tones.warning.foreground} style={styles.answer}>
+            {answer}
+          </Text>
+        </Banner>
+      )}
       {hasCameraProblem ? (
         <CameraProblem access={access} />
       ) : (
@@ -137,6 +143,11 @@ export function DefectPhotoPage({
           capturedUri={capturedUri}
           onCapture={setCapturedUri}
         />
+      )}
+      {isQuestionBelowCamera && (
+        <Banner tone="warning" title={t('driver.runner.givenAnswer', { answer })}>
+          {text}
+        </Banner>
       )}
       {photos.length > 0 && (
         <DefectPhotos
@@ -156,7 +167,9 @@ export function DefectPhotoPage({
         onChangeText={setNote}
         maxLength={MAXIMUM_NOTE_LENGTH}
         hasCounter
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
     </Screen>
   );

@@ -95,7 +95,7 @@ function LiveCamera({
           </Pressable>
           <View style={styles.side}>
             <View style={styles.counter}>
-              <Text variant="label" color={colors.textInverse}>
+              <Text maxFontSizeMultiplier={1.1} variant="label" color={colors.textInverse}>
                 {t('driver.runner.progress', { number: photoCount, total: MAXIMUM_PHOTO_COUNT })}
               </Text>
             </View>

@@ -34,6 +34,14 @@ const SUPPRESSED_FAILURES: TapFailureReason[] = [
   'truck_removed',
 ];
 
+/** Failures after which another tap cannot unlock the truck with this check. */
+const FINAL_FAILURES: TapFailureReason[] = [
+  'already_unlocked',
+  'already_used',
+  'other_driver',
+  'superseded',
+];
+
 export function ResultActions(props: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
@@ -101,7 +109,7 @@ function MainAction({
   if (status === 'locked_out') return <RefreshLockOutButton session={session} />;
   if (status === 'unconfirmed')
     return <Button {...unlockProps} icon={Nfc} label={t('nfc.tapAgain')} />;
-  if (status === 'passed' && tap.failure !== 'already_unlocked') {
+  if (status === 'passed' && !FINAL_FAILURES.some((failure) => failure === tap.failure)) {
     return (
       <Button
         {...unlockProps}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ProgressBar, RowContent, Text } from '@/components/ui';
+import { Card, isTextLarge, ProgressBar, RowContent, Text } from '@/components/ui';
 import type { CheckSession } from '@/domain/checkSession';
 import { getPassRemainingMs, PASS_VALIDITY_MINUTES } from '@/domain/sessionExpiry';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -15,18 +15,20 @@ export function UnlockCountdown({ session }: { session: CheckSession }): ReactEl
   const remainingMs = getPassRemainingMs(session, useCurrentTime(1000));
   const seconds = Math.ceil(remainingMs / 1000);
   const remainingTime = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const timer = (
+    <Text role="timer" variant="title" style={styles.time}>
+      {remainingTime}
+    </Text>
+  );
   return (
     <Card>
+      {isTextLarge() && timer}
       <RowContent
         icon={Timer}
         tone="success"
         title={t('driver.result.timeLeft')}
         subtitle={t('driver.result.timeLeftHint')}
-        trailing={
-          <Text role="timer" variant="title" style={styles.time}>
-            {remainingTime}
-          </Text>
-        }
+        trailing={!isTextLarge() && timer}
       />
       <ProgressBar
         fraction={remainingMs / minutesToMilliseconds(PASS_VALIDITY_MINUTES)}

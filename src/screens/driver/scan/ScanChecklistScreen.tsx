@@ -55,6 +55,7 @@ export function ScanChecklistScreen({
           icon={CloudDownload}
           title={t('driver.scan.downloading')}
           message={t('driver.scan.downloadingMessage')}
+          isBusy
         />
       </Screen>
     );

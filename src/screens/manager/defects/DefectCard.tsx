@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Defect } from '@/api/schema';
-import { Badge, Button, Caption, Card, Text } from '@/components/ui';
+import { Badge, Button, Caption, Card, isTextLarge, Text } from '@/components/ui';
 import { useDateFormatter } from '@/i18n/dateFormatter';
 import type { Navigation } from '@/navigation/routes';
 import { AnsweredQuestion } from '@/screens/manager/parts/AnsweredQuestion';
@@ -49,7 +49,7 @@ export function DefectCard({ defect, today, onOpenPhoto }: DefectCardProps): Rea
       </Pressable>
       <ReportAttachments report={defect} onOpenPhoto={onOpenPhoto} />
       <View style={styles.footer}>
-        <Caption style={styles.reporter}>
+        <Caption style={!isTextLarge() && styles.reporter}>
           {defect.driver.displayName} · {formatRelativeTime(defect.reportedAtLocal, today)}
         </Caption>
         {defect.status === 'open' && (

@@ -23,7 +23,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactElement {
   const { openPhoto, photoViewer } = usePhotoViewer();
   const scrollResetProps = useScrollReset(status);
   const pages = query.data?.pages ?? [];
-  const openLabel = [t('fleet.defects.open'), pages[0]?.openCount].join(' ').trim();
+  const openLabel = [t('fleet.defects.tabs.open'), pages[0]?.openCount].join(' ').trim();
 
   return (
     <>
@@ -35,7 +35,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactElement {
             accessibilityLabel={t('fleet.defects.status')}
             options={[
               { value: 'open', label: openLabel },
-              { value: 'resolved', label: t('fleet.defects.resolved') },
+              { value: 'resolved', label: t('fleet.defects.tabs.resolved') },
             ]}
             value={status}
             onChange={setStatus}

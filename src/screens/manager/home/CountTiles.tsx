@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Dashboard } from '@/api/schema';
-import { Caption, Card, IconTile, Text } from '@/components/ui';
+import { Caption, Card, IconTile, isTextLarge, Text } from '@/components/ui';
 import { getPeriodRange } from '@/domain/checkHistory';
 import type { Navigation } from '@/navigation/routes';
 import { spacing, type Tone } from '@/theme';
@@ -21,9 +21,10 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const { today, openDefectCount } = dashboard;
+  const rowStyle = isTextLarge() ? styles.column : styles.row;
   return (
     <>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <CountTile
           icon={Forklift}
           count={dashboard.truckCount}
@@ -37,7 +38,7 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactElemen
           onPress={() => navigation.navigate('Checklists')}
         />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <CountTile
           icon={CircleCheck}
           tone={dashboard.todayCheckCount > 0 ? 'success' : 'neutral'}
@@ -69,9 +70,9 @@ interface CountTileProps {
 
 function CountTile({ icon, tone, count, label, onPress }: CountTileProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isNarrow = width / fontScale < NARROW_WIDTH && !isTextLarge();
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, !isTextLarge() && styles.halfWidth]}>
       <View style={styles.content}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
@@ -86,9 +87,10 @@ function CountTile({ icon, tone, count, label, onPress }: CountTileProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.md },
+  halfWidth: { flex: 1 },
   // The label stands above the count, where its plural form suits any count.
   tile: {
-    flex: 1,
     flexDirection: 'column-reverse',
     gap: 6,
     paddingVertical: 14,

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '@/components/shared/useIsCompact';
-import { Caption, Card, IconTile, Text } from '@/components/ui';
+import { Caption, Card, IconTile, isTextLarge, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
 
 interface SummaryCardProps {
@@ -28,7 +28,7 @@ export function SummaryCard({
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} size={isCompact ? 'md' : 'lg'} />
+        {!isTextLarge() && <IconTile icon={icon} tone={tone} size={isCompact ? 'md' : 'lg'} />}
         <View style={styles.texts}>
           <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {title}

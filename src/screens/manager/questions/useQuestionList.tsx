@@ -19,7 +19,7 @@ interface QuestionList {
   /** Whether the list has any question before the search and the category filter apply. */
   hasQuestions: boolean;
   matchingQuestions: Question[];
-  listProps: Omit<FlashListProps<Question>, 'renderItem'>;
+  listProps: Pick<FlashListProps<Question>, 'data' | 'keyExtractor'>;
   selectedCategory: string | undefined;
   toolbar: ReactNode;
   noMatchesMessage: ReactElement;

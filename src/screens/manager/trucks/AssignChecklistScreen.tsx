@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Truck } from '@/api/schema';
 import { ListScreen } from '@/components/shared/ListScreen';
 import { showToast } from '@/components/shared/toast';
 import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGuard';
@@ -34,7 +35,7 @@ export function AssignChecklistScreen({
   const needsPublishedChecklist = checklists?.every(({ status }) => status !== 'published');
 
   const trucks = query.data?.items ?? [];
-  const matchingTrucks = searchTrucks(trucks, searchText);
+  const matchingTrucks = sortUnassignedFirst(searchTrucks(trucks, searchText));
   const isAssigned = (truck: { checklistId: string | null }): boolean =>
     checklistId !== null && truck.checklistId === checklistId;
   const selectableIds = matchingTrucks.filter((truck) => !isAssigned(truck)).map(({ id }) => id);
@@ -132,6 +133,12 @@ export function AssignChecklistScreen({
       }}
     />
   );
+}
+
+/** Trucks without a published checklist cannot be checked, so they are the ones to assign. */
+function sortUnassignedFirst(trucks: Truck[]): Truck[] {
+  const getRank = ({ checklist }: Truck): number => (checklist?.status === 'published' ? 1 : 0);
+  return [...trucks].sort((first, second) => getRank(first) - getRank(second));
 }
 
 const styles = StyleSheet.create({

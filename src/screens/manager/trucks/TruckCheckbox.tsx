@@ -34,7 +34,11 @@ export function TruckCheckbox({
       </Card>
     );
   }
-  const checklistName = truck.checklist?.name ?? t('fleet.trucks.statuses.noChecklist');
+  const { checklist } = truck;
+  const checklistName =
+    checklist?.status === 'withdrawn'
+      ? t('fleet.editor.withdrawnChecklist', { name: checklist.name })
+      : (checklist?.name ?? t('fleet.trucks.statuses.noChecklist'));
   return (
     <CheckboxCard isChecked={isSelected} onPress={() => onChange(!isSelected)}>
       <RowContent

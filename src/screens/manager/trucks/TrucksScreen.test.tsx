@@ -153,6 +153,14 @@ describe('assigning a checklist', () => {
     expect(screen.getByRole('radio')).toHaveTextContent('Daily');
   });
 
+  test('lists the trucks without a checklist first', async () => {
+    await openTrucks();
+
+    await pressButton('Assign checklist');
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/RT-11/);
+  });
+
   test('leads to the checklists while none is published', async () => {
     const { api } = await openTrucks();
     api.handlers.listChecklists = async () => ({ items: [] });
