@@ -24,7 +24,7 @@ class MemberLastCheck(Schema):
 class Member(UserSummary):
     role: Role
     active: bool
-    email: str | None = Field(description="Null when the account is deleted.")
+    email: str | None = Field(description="Null after leaving or account deletion.")
     last_check: MemberLastCheck | None = Field(description="The latest passed or failed check.")
     reset_code_allowed: bool = Field(description="An active driver who has never been a manager.")
 

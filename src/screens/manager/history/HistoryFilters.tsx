@@ -55,9 +55,11 @@ export function HistoryFilters({
         allLabel={t('fleet.history.allDrivers')}
         query={membersQuery}
         // A manager or an inactive member may have been a driver.
-        options={(membersQuery.data ?? []).map(({ id, displayName }) => ({
+        options={(membersQuery.data ?? []).map(({ id, displayName, email }) => ({
           value: id,
           label: displayName,
+          // Someone who left and joined again is listed twice.
+          description: email === null ? t('team.deleted') : undefined,
         }))}
         value={filter.driverId}
         onChange={(driverId) => onChange({ driverId })}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StaleDataBanner } from '@/components/shared/ErrorState';
 import { RecordLoader } from '@/components/shared/RecordLoader';
 import { Screen } from '@/components/shared/Screen';
-import { Caption, Card } from '@/components/ui';
+import { Banner, Caption, Card } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useMembers } from '@/hooks/useMembers';
 import type { ScreenProps } from '@/navigation/routes';
@@ -47,6 +47,9 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
             )}
           </Card>
           {member.resetCodeAllowed && <ResetCodeRow member={member} />}
+          {!member.resetCodeAllowed && member.active && member.role === 'driver' && (
+            <Banner>{t('errors.reset_code_not_allowed')}</Banner>
+          )}
           <MemberChecks memberId={memberId} />
         </Screen>
       )}

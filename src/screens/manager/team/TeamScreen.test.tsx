@@ -175,6 +175,15 @@ describe('a member', () => {
     expect(screen.getByText('dana@example.com')).toBeVisible();
   });
 
+  test('a driver who was a manager is pointed to the mailed reset code', async () => {
+    const items = [buildMember({ resetCodeAllowed: false })];
+    await openTeam({ listMembers: async () => ({ items, today: TODAY }) });
+
+    await pressButton('Dana Okafor');
+
+    expect(screen.getByText(/Everyone else gets one by email/)).toBeVisible();
+  });
+
   test.each([/Maya/, /Ali/])(
     '%s gets neither a reset code nor an activation change',
     async (name) => {
