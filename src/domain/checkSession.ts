@@ -11,6 +11,8 @@ const answerSchema = z.object({
   value: z.enum(['yes', 'no']),
   answeredAt: z.number(),
   note: z.string(),
+  /** The driver emptied a note that the server may already have. */
+  isNoteErased: z.boolean().optional(),
   /** The camera failed, and the driver reported the defect without a photo. */
   isPhotoUnavailable: z.boolean(),
 });

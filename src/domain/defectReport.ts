@@ -43,13 +43,13 @@ export function removePhoto(session: CheckSession, photoId: string): CheckSessio
 export function setNote(session: CheckSession, questionId: string, text: string): CheckSession {
   const note = text.trim();
   if (session.answers[questionId]?.note === note) return session;
-  return updateAnswer(session, questionId, { note });
+  return updateAnswer(session, questionId, { note, isNoteErased: note === '' });
 }
 
 export function updateAnswer(
   session: CheckSession,
   questionId: string,
-  change: Partial<Pick<Answer, 'note' | 'isPhotoUnavailable'>>,
+  change: Partial<Pick<Answer, 'note' | 'isNoteErased' | 'isPhotoUnavailable'>>,
 ): CheckSession {
   const answer = session.answers[questionId];
   if (!answer) return session;

@@ -1,6 +1,7 @@
 import type { SessionReceipt, SessionUpload } from '@/api/schema';
 
 import {
+  type Answer,
   type CheckSession,
   type DefectPhoto,
   sortOldestFirst,
@@ -13,10 +14,14 @@ export type UploadTask =
   | { kind: 'record'; session: CheckSession; upload: SessionUpload }
   | { kind: 'photo'; session: CheckSession; photoId: string };
 
+/** An empty string erases the server's note. Null keeps it, so a delayed upload loses none. */
+function toUploadedNote(answer: Answer | undefined): string | null {
+  return answer?.isNoteErased ? '' : answer?.note || null;
+}
+
 /** Returns null while the check is running, because only ended checks upload. */
 function toSessionUpload(session: CheckSession): SessionUpload | null {
   if (session.state === 'in_progress' || session.finishedAt === null) return null;
-  const getNote = (questionId: string): string | null => session.answers[questionId]?.note || null;
   return {
     id: session.id,
     truckId: session.truck.id,
@@ -33,12 +38,12 @@ function toSessionUpload(session: CheckSession): SessionUpload | null {
       questionId,
       value: answer.value,
       answeredAt: new Date(answer.answeredAt).toISOString(),
-      note: getNote(questionId),
+      note: toUploadedNote(answer),
     })),
     photos: session.photos.map(({ id, questionId }) => ({
       id,
       questionId,
-      note: getNote(questionId),
+      note: toUploadedNote(session.answers[questionId]),
     })),
   };
 }

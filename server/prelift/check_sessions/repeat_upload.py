@@ -95,10 +95,13 @@ def _merge_state(session: CheckSessionRow, state: SessionState, unlock_confirmed
 def _merge_notes(
     answers: Sequence[AnswerRow], photos: Sequence[PhotoRow], upload: SessionUpload
 ) -> None:
+    """Replace each note that `upload` holds, also with an empty one. None keeps the stored note."""
     answer_notes = {answer.question_id: answer.note for answer in upload.answers}
     for answer in answers:
-        answer.note = answer_notes[answer.question_id] or answer.note
+        if (note := answer_notes[answer.question_id]) is not None:
+            answer.note = note
 
     photo_notes = {photo.id: photo.note for photo in upload.photos}
     for photo in photos:
-        photo.note = photo_notes[photo.id] or photo.note
+        if (note := photo_notes[photo.id]) is not None:
+            photo.note = note
