@@ -25,6 +25,7 @@ beforeAll(async () => {
   client = createHttpClient(`http://127.0.0.1:${port}`, credential);
 });
 beforeEach(() => credential.onUnauthorized.mockClear());
+afterEach(() => jest.useRealTimers());
 afterAll(async () => {
   server.closeAllConnections();
   await once(server.close(), 'close');
@@ -72,6 +73,21 @@ test.each<[string, RequestListener]>([
   handleRequest = listener;
 
   await expect(client.sendRequest({ ...upload, timeout: 200 })).rejects.toThrow(NetworkError);
+});
+
+test('a request times out after 15 seconds by default', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  handleRequest = () => undefined;
+  const onFailure = jest.fn();
+  const request = client.sendRequest(upload).catch(onFailure);
+  await once(server, 'request');
+
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  await request;
+
+  expect(onFailure).toHaveBeenCalledWith(expect.any(NetworkError));
 });
 
 test.each<[string, RequestListener]>([

@@ -40,6 +40,19 @@ describe('unlocking', () => {
     expect(app.runtime.stores.network.getState().isFleetStale).toBe(true);
   });
 
+  test('refreshes the truck only while no NFC connection is open', async () => {
+    const { app, sessionId, api, truck, nfcReader } = await createPass();
+    const connectionStates: boolean[] = [];
+    api.handlers.getTruckByModule = async () => {
+      connectionStates.push(nfcReader.isConnected);
+      return truck;
+    };
+
+    await app.unlockTruck(sessionId);
+
+    expect(connectionStates).toEqual([false]);
+  });
+
   test('a pass unlocks only once', async () => {
     const { app, sessionId, truckModule } = await createPass();
     await app.unlockTruck(sessionId);
