@@ -1,20 +1,15 @@
-import { DriverPage } from './pages/driverPage';
+import { prepareDriver } from './pages/driverPage';
 import { FleetPage } from './pages/fleetPage';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import type { TestOrganisation } from './support/testOrganisation';
 
 async function reportShutdown(device: Device, organisation: TestOrganisation) {
-  const { truck, checklist } = await organisation.createTruckWithChecklist([
+  const { driver, truck } = await prepareDriver(device, organisation, [
     { onNotOk: 'shutdown' },
     {},
   ]);
-  const driver = new DriverPage(device);
-  await driver.signIn(organisation.driver);
-  await driver.downloadChecklist(checklist);
-  await driver.startCheck(truck);
-  await driver.answerQuestions('no');
-  await device.tapModule(truck.nfcModuleId);
+  await driver.shutDownTruck(truck);
   await expect(driver.getText('Your fleet manager has been notified')).toBeVisible();
   return { driver, truck };
 }

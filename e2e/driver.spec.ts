@@ -1,30 +1,8 @@
 import { getSyncState } from '@/domain/sessionUpload';
-import { getData } from '@dev/seeding/apiUser';
 
-import { DriverPage } from './pages/driverPage';
-import type { Device } from './support/device';
+import { DriverPage, prepareDriver } from './pages/driverPage';
 import { expect, test } from './support/fixtures';
 import { startPressCounter } from './support/pressCounter';
-import type { TestOrganisation } from './support/testOrganisation';
-
-type Questions = Parameters<TestOrganisation['createTruckWithChecklist']>[0];
-
-async function prepareDriver(device: Device, organisation: TestOrganisation, questions: Questions) {
-  const site = await organisation.createTruckWithChecklist(questions);
-  const driver = new DriverPage(device);
-  await driver.signIn(organisation.driver);
-  await driver.downloadChecklist(site.checklist);
-  return { ...site, driver };
-}
-
-async function listHistory({ manager }: TestOrganisation) {
-  return (await getData(manager.api.GET('/history'))).items;
-}
-
-async function listOpenDefects({ manager }: TestOrganisation) {
-  const params = { query: { status: 'open' as const } };
-  return (await getData(manager.api.GET('/defects', { params }))).items;
-}
 
 test('acceptance 1: QR download', async ({ device, organisation }) => {
   const checklist = await organisation.createPublishedChecklist(
@@ -59,7 +37,7 @@ test('acceptance 2: clean pass and unlock', async ({ device, organisation }) => 
   await expect(driver.getHeading('Truck unlocked')).toBeVisible();
   expect(await device.getModuleRecord(truck.nfcModuleId)).toContain('"s":"unlocked"');
   await expect
-    .poll(() => listHistory(organisation))
+    .poll(() => organisation.listHistory())
     .toMatchObject([{ state: 'passed', unlockConfirmed: true }]);
 });
 
@@ -79,7 +57,7 @@ test('acceptance 3: photo branch', async ({ device, organisation }) => {
 
   await expect(driver.getHeading('Check passed')).toBeVisible();
   await expect
-    .poll(() => listOpenDefects(organisation))
+    .poll(() => organisation.listOpenDefects())
     .toMatchObject([
       { locksOut: false, notes: ['Front left, about 4 cm'], photos: [{ uploaded: true }] },
     ]);
@@ -102,7 +80,7 @@ test('a shutdown reports the truck’s and the server’s confirmation', async (
   await expect(driver.getText('The truck confirmed the lock')).toBeVisible();
   await expect(driver.getText('Your fleet manager has been notified')).toBeVisible();
   expect(await device.getReceivedCommands(truck.nfcModuleId)).toEqual([{ cmd: 'lock' }]);
-  expect(await listHistory(organisation)).toMatchObject([{ state: 'failed' }]);
+  expect(await organisation.listHistory()).toMatchObject([{ state: 'failed' }]);
 });
 
 test('acceptance 5: lock-out persists', async ({ device, organisation }) => {
@@ -149,13 +127,13 @@ test('acceptance 7: offline sync', async ({ device, organisation }) => {
   await expect(driver.getHeading('Truck unlocked')).toBeVisible();
   await device.restartApp();
   expect(await getSyncStates()).toEqual(['local']);
-  expect(await listHistory(organisation)).toEqual([]);
+  expect(await organisation.listHistory()).toEqual([]);
 
   await device.setOnline(true);
 
   await expect.poll(getSyncStates).toEqual(['synced']);
-  expect(await listHistory(organisation)).toMatchObject([{ unlockConfirmed: true }]);
-  expect(await listOpenDefects(organisation)).toMatchObject([{ photos: [{ uploaded: true }] }]);
+  expect(await organisation.listHistory()).toMatchObject([{ unlockConfirmed: true }]);
+  expect(await organisation.listOpenDefects()).toMatchObject([{ photos: [{ uploaded: true }] }]);
 });
 
 test('acceptance 8: language switch', async ({ device, organisation }) => {
@@ -185,7 +163,7 @@ test('acceptance 10: unlock expiry', async ({ device, organisation }) => {
 
   await expect(driver.getHeading('Check expired, start again.')).toBeVisible();
   expect(await device.getReceivedCommands(truck.nfcModuleId)).toEqual([]);
-  await expect.poll(() => listHistory(organisation)).toMatchObject([{ state: 'abandoned' }]);
+  await expect.poll(() => organisation.listHistory()).toMatchObject([{ state: 'abandoned' }]);
 });
 
 test('a clean check takes three presses more than it has questions', async ({
@@ -238,7 +216,7 @@ test('an offline result uploads under its author after a sign-out', async ({
   await device.restartApp();
 
   await expect
-    .poll(() => listHistory(organisation))
+    .poll(() => organisation.listHistory())
     .toMatchObject([{ driver: { id: organisation.driver.id }, unlockConfirmed: true }]);
   await expect(driver.getText('Ready for your first check')).toBeVisible();
 });

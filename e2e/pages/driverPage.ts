@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 
-import type { AnswerValue, Truck } from '@/api/schema';
+import type { AnswerValue, QuestionCreate, Truck } from '@/api/schema';
 import { checkSessionSchema } from '@/domain/checkSession';
+import type { TapOptions } from '@dev/standIns/nfc/simulatedConnection';
 
 import { AppPage } from './appPage';
+import type { Device } from '../support/device';
+import type { TestOrganisation } from '../support/testOrganisation';
 
 type TappedTruck = Pick<Truck, 'nfcModuleId'>;
 
@@ -38,6 +41,25 @@ export class DriverPage extends AppPage {
     await expect(this.getButton(this.t('driver.photo.confirm'))).toBeHidden();
   }
 
+  /** Starts on a question whose NO asks for a photo. */
+  async reportDefect() {
+    await this.answerQuestions('no');
+    await this.addPhoto();
+    await this.pressButton(this.t('common.next'));
+  }
+
+  /** The truck's first question must be one whose NO shuts it down. Ends on the result. */
+  async shutDownTruck(truck: TappedTruck) {
+    await this.startCheck(truck);
+    await this.answerQuestions('no');
+    await this.device.tapModule(truck.nfcModuleId);
+  }
+
+  async leaveCheck() {
+    await this.pressButton(this.t('driver.runner.leave'));
+    await this.confirmDialog(this.t('driver.runner.leave'));
+  }
+
   submitCheck() {
     return this.pressButton(this.t('driver.review.submit'));
   }
@@ -48,9 +70,9 @@ export class DriverPage extends AppPage {
     await this.submitCheck();
   }
 
-  async unlockTruck({ nfcModuleId }: TappedTruck) {
+  async unlockTruck({ nfcModuleId }: TappedTruck, options?: TapOptions) {
     await this.pressButton(this.t('driver.result.unlock'));
-    await this.device.tapModule(nfcModuleId);
+    await this.device.tapModule(nfcModuleId, options);
   }
 
   returnHome() {
@@ -65,4 +87,17 @@ export class DriverPage extends AppPage {
     );
     return records.map(({ value }) => checkSessionSchema.parse(value));
   }
+}
+
+/** Creates a truck with a checklist, signs the driver in, and downloads that checklist. */
+export async function prepareDriver(
+  device: Device,
+  organisation: TestOrganisation,
+  questions: Partial<QuestionCreate>[],
+) {
+  const site = await organisation.createTruckWithChecklist(questions);
+  const driver = new DriverPage(device);
+  await driver.signIn(organisation.driver);
+  await driver.downloadChecklist(site.checklist);
+  return { ...site, driver };
 }

@@ -138,4 +138,14 @@ export class TestOrganisation {
     const snapshot = await getData(driver.api.GET('/checklists/by-token/{qrToken}', { params }));
     return uploadCheck(driver, truck.id, snapshot, options);
   }
+
+  /** Newest first. */
+  async listHistory() {
+    return (await getData(this.manager.api.GET('/history'))).items;
+  }
+
+  async listOpenDefects() {
+    const params = { query: { status: 'open' as const } };
+    return (await getData(this.manager.api.GET('/defects', { params }))).items;
+  }
 }
