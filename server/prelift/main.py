@@ -36,6 +36,9 @@ from prelift.questions.router import router as questions_router
 from prelift.starter_checklists.router import router as starter_checklists_router
 from prelift.trucks.router import router as trucks_router
 
+# With Python's default, collections took up to a fifth of the time of a long list.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 ROUTERS = (
     health_router,
     check_sessions_router,
@@ -72,6 +75,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.scheduler.start()
     # Long lists trigger full collections, which would otherwise scan every imported module.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         yield
     finally:

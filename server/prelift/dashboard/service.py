@@ -1,12 +1,13 @@
 from collections import Counter
 from datetime import date, timedelta
 
-from sqlalchemy import DateTime, literal
+from sqlalchemy import DateTime, Uuid, bindparam, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import col, func, select
+from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
+from prelift.core.database import fetch_values
 from prelift.core.enums import ChecklistStatus, Role, SessionState
 from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_today
 from prelift.dashboard.schemas import DailyCheckCount, Dashboard, LockedOutTruck
@@ -17,29 +18,59 @@ from prelift.trucks.lockout import load_lockouts
 
 DAY_COUNT = 7
 
+_ORG_ID = bindparam("org_id", type_=Uuid())
+_IS_PUBLISHED = col(ChecklistRow.status) == ChecklistStatus.PUBLISHED
+_TRUCK_COUNTS = (
+    select(
+        func.count().label("truck_count"),
+        func.count().filter(_IS_PUBLISHED).label("assigned_truck_count"),
+    )
+    .outerjoin_from(TruckRow, ChecklistRow)
+    .where(col(TruckRow.org_id) == _ORG_ID, ~col(TruckRow.deleted))
+    .subquery()
+)
+_CHECKLIST_COUNTS = (
+    select(
+        func.count().label("checklist_count"),
+        func.count().filter(_IS_PUBLISHED).label("published_checklist_count"),
+    )
+    .where(col(ChecklistRow.org_id) == _ORG_ID)
+    .where(col(ChecklistRow.status) != ChecklistStatus.WITHDRAWN)
+    .subquery()
+)
+_DRIVER_COUNT = (
+    select(func.count())
+    .where(col(MemberRow.org_id) == _ORG_ID, col(MemberRow.role) == Role.DRIVER, IS_ACTIVE)
+    .label("driver_count")
+)
+# One row, with the names of Dashboard's fields.
+_SELECT_SITE_COUNTS = select(_TRUCK_COUNTS, _CHECKLIST_COUNTS, _DRIVER_COUNT).join_from(
+    _TRUCK_COUNTS, _CHECKLIST_COUNTS, true()
+)
+
+# Day boundaries come from Python, since PostgreSQL may not know every time zone name.
+_DAY_NUMBER = func.width_bucket(
+    CheckSessionRow.finished_at, bindparam("day_starts", type_=ARRAY(DateTime(timezone=True)))
+).label("day_number")
+_SELECT_CHECK_COUNTS = (
+    select(_DAY_NUMBER, col(CheckSessionRow.state), func.count().label("check_count"))
+    .where(
+        col(CheckSessionRow.org_id) == _ORG_ID,
+        col(CheckSessionRow.finished_at) >= bindparam("start"),
+        col(CheckSessionRow.finished_at) < bindparam("end"),
+    )
+    .group_by(_DAY_NUMBER, col(CheckSessionRow.state))
+)
+
 
 async def get_dashboard(database: AsyncSession, member: MemberContext) -> Dashboard:
     today = get_today(member.time_zone)
     days = [today - timedelta(days=offset) for offset in reversed(range(DAY_COUNT))]
     check_counts = await _count_checks(database, member, days)
-    truck_count, assigned_truck_count = await _count_trucks(database, member)
-    driver_count = await database.exec(
-        select(func.count()).where(
-            MemberRow.org_id == member.org_id, MemberRow.role == Role.DRIVER, IS_ACTIVE
-        )
-    )
-    checklist_counts = Counter(
-        await database.exec(
-            select(col(ChecklistRow.status)).where(ChecklistRow.org_id == member.org_id)
-        )
-    )
+    [site_counts] = await fetch_values(database, _SELECT_SITE_COUNTS, org_id=member.org_id)
     return Dashboard(
+        **site_counts,
         today=today,
-        truck_count=truck_count,
-        assigned_truck_count=assigned_truck_count,
-        driver_count=driver_count.one(),
-        checklist_count=checklist_counts.total() - checklist_counts[ChecklistStatus.WITHDRAWN],
-        published_checklist_count=checklist_counts[ChecklistStatus.PUBLISHED],
         today_check_count=check_counts[today].total(),
         open_defect_count=await count_open_defects(database, member.org_id),
         locked_out_trucks=await _list_locked_out_trucks(database, member),
@@ -54,37 +85,21 @@ async def get_dashboard(database: AsyncSession, member: MemberContext) -> Dashbo
     )
 
 
-async def _count_trucks(database: AsyncSession, member: MemberContext) -> tuple[int, int]:
-    """Count all trucks, and those with a published checklist."""
-    is_published = col(ChecklistRow.status) == ChecklistStatus.PUBLISHED
-    result = await database.exec(
-        select(func.count(), func.count().filter(is_published))
-        .select_from(TruckRow)
-        .outerjoin(ChecklistRow)
-        .where(TruckRow.org_id == member.org_id, ~col(TruckRow.deleted))
-    )
-    return result.one()
-
-
 async def _count_checks(
     database: AsyncSession, member: MemberContext, days: list[date]
 ) -> dict[date, Counter[SessionState]]:
-    # Day boundaries come from Python, since PostgreSQL may not know every time zone name.
     day_starts = [get_day_start(day, member.time_zone) for day in days]
-    thresholds = literal(day_starts, ARRAY(DateTime(timezone=True)))
-    day_number = func.width_bucket(CheckSessionRow.finished_at, thresholds).label("day_number")
-    rows = await database.exec(
-        select(day_number, col(CheckSessionRow.state), func.count())
-        .where(
-            CheckSessionRow.org_id == member.org_id,
-            CheckSessionRow.finished_at >= day_starts[0],
-            CheckSessionRow.finished_at < get_day_end(days[-1], member.time_zone),
-        )
-        .group_by(day_number, col(CheckSessionRow.state))
+    rows = await fetch_values(
+        database,
+        _SELECT_CHECK_COUNTS,
+        org_id=member.org_id,
+        day_starts=day_starts,
+        start=day_starts[0],
+        end=get_day_end(days[-1], member.time_zone),
     )
     counts: dict[date, Counter[SessionState]] = {day: Counter() for day in days}
-    for number, state, check_count in rows:
-        counts[days[number - 1]][state] = check_count
+    for row in rows:
+        counts[days[row["day_number"] - 1]][row["state"]] = row["check_count"]
     return counts
 
 
@@ -92,20 +107,21 @@ async def _list_locked_out_trucks(
     database: AsyncSession, member: MemberContext
 ) -> list[LockedOutTruck]:
     lockouts = await load_lockouts(database, member.org_id)
-    trucks = await database.exec(
+    trucks = await fetch_values(
+        database,
         select(TruckRow).where(
-            TruckRow.org_id == member.org_id,
+            col(TruckRow.org_id) == member.org_id,
             ~col(TruckRow.deleted),
             col(TruckRow.nfc_module_id).in_(list(lockouts)),
-        )
+        ),
     )
     items = []
     for truck in trucks:
-        defect = lockouts[truck.nfc_module_id][0]
+        defect = lockouts[truck["nfc_module_id"]][0]
         items.append(
             LockedOutTruck(
-                truck_id=truck.id,
-                fleet_number=truck.fleet_number,
+                truck_id=truck["id"],
+                fleet_number=truck["fleet_number"],
                 defect_id=defect.id,
                 category=defect.category,
                 reported_at=defect.reported_at,

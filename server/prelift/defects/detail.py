@@ -18,8 +18,10 @@ from prelift.core.time import convert_to_local
 from prelift.defects.attachments import ANSWER_PHOTOS, collect_notes
 from prelift.defects.queries import SELECT_DEFECT_RECORDS, Resolver
 from prelift.defects.schemas import MAX_RELATED_DEFECTS, Defect, DefectReport, DefectSummary
+from prelift.members.queries import get_user_summary
 from prelift.models import IS_OPEN_DEFECT, AnswerRow, DefectRow, TruckRow, UserRow
 from prelift.trucks.lockout import load_lockouts
+from prelift.trucks.queries import get_truck_summary
 
 _SELECT_REPORTS: Select[*tuple[Any, ...]] = SELECT_DEFECT_RECORDS.with_only_columns(
     col(DefectRow.id),
@@ -112,12 +114,9 @@ async def describe_defects(
             **_describe_report(row, member.time_zone),
             **_describe_resolution(row, member.time_zone),
             "org_id": member.org_id,
-            "truck": {
-                "id": row["truck_id"],
-                "fleet_number": row["fleet_number"],
-                "model": row["model"],
-                "deleted": row["deleted"],
-            },
+            "truck": get_truck_summary(
+                row["truck_id"], row["fleet_number"], row["model"], row["deleted"]
+            ),
             "related_defects": related_reports.get(row["id"], []),
             "truck_locked_out": bool(lockout_defect_ids),
             "lockout_defect_ids": lockout_defect_ids,
@@ -152,7 +151,7 @@ async def _load_related_reports(
 def _describe_report(row: Values, time_zone: ZoneInfo) -> Values:
     """Return the values of a DefectReport that are not columns of `row`."""
     return {
-        "driver": {"id": row["driver_id"], "display_name": row["driver_name"]},
+        "driver": get_user_summary(row["driver_id"], row["driver_name"]),
         "reported_at_local": convert_to_local(row["reported_at"], time_zone),
         "notes": collect_notes(row["note"], row["photos"]),
     }
@@ -164,6 +163,6 @@ def _describe_resolution(row: Values, time_zone: ZoneInfo) -> Values:
         return {"status": DefectStatus.OPEN, "resolved_by": None, "resolved_at_local": None}
     return {
         "status": DefectStatus.RESOLVED,
-        "resolved_by": {"id": row["resolved_by_id"], "display_name": row["resolver_name"]},
+        "resolved_by": get_user_summary(row["resolved_by_id"], row["resolver_name"]),
         "resolved_at_local": convert_to_local(row["resolved_at"], time_zone),
     }

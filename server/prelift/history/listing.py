@@ -15,7 +15,9 @@ from prelift.core.enums import SessionState
 from prelift.core.pagination import Cursor, decode_cursor, encode_cursor
 from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_today
 from prelift.history.schemas import HistoryFilter, HistoryPage, HistoryQuery
+from prelift.members.queries import get_user_summary
 from prelift.models import CheckSessionRow, TruckRow, UserRow
+from prelift.trucks.queries import get_truck_summary
 
 VERY_FAST_SECONDS_PER_ANSWER = 2
 
@@ -88,13 +90,10 @@ def build_history_item(row: Values, time_zone: ZoneInfo) -> Values:
     duration_seconds = (row["finished_at"] - row["started_at"]).total_seconds()
     is_fast = 0 <= duration_seconds < VERY_FAST_SECONDS_PER_ANSWER * row["answer_count"]
     return row | {
-        "truck": {
-            "id": row["truck_id"],
-            "fleet_number": row["fleet_number"],
-            "model": row["model"],
-            "deleted": row["deleted"],
-        },
-        "driver": {"id": row["driver_id"], "display_name": row["display_name"]},
+        "truck": get_truck_summary(
+            row["truck_id"], row["fleet_number"], row["model"], row["deleted"]
+        ),
+        "driver": get_user_summary(row["driver_id"], row["display_name"]),
         "finished_at_local": convert_to_local(row["finished_at"], time_zone),
         "duration_seconds": int(duration_seconds) if duration_seconds >= 0 else None,
         "very_fast": is_fast and row["state"] is SessionState.PASSED,

@@ -41,6 +41,15 @@ def test_pass_under_two_seconds_per_answer_is_very_fast(org, state, seconds, exp
     assert org.manager.list_values("/history", "veryFast") == [expected]
 
 
+def test_row_shows_names_that_changed_since_the_last_read(org):
+    org.upload_check()
+    org.manager.get("/history")
+    org.manager.patch(org.truck_path, {"fleetNumber": "FL-99"})
+    org.driver.patch("/me", {"displayName": "Dan Miller"})
+    [row] = org.manager.get("/history")["items"]
+    assert (row["truck"]["fleetNumber"], row["driver"]["displayName"]) == ("FL-99", "Dan Miller")
+
+
 def test_duration_is_unknown_when_the_clock_jumped_back(org):
     org.upload_check(startedAt="2025-07-01T07:00:00Z", finishedAt="2025-07-01T06:00:00Z")
     [item] = org.manager.get("/history")["items"]
