@@ -1,7 +1,7 @@
 """A token is a JWT that names a TokenRow. The row holds the expiry, and deleting it revokes."""
 
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -68,13 +68,18 @@ async def revoke_tokens(database: AsyncSession, condition: ColumnElement[bool]) 
         await publish_access_change(database, user_id)
 
 
-async def authenticate_token(database: AsyncSession, token: str, jwt_secret: SecretStr) -> Identity:
-    """Resolve `token` with one query. At most once a day, also commit its renewed expiry."""
+# Caches only the signature check, whose result cannot change. Expiry and revocation are in the row.
+@lru_cache(maxsize=2000)
+def _decode_token_id(token: str, jwt_secret: SecretStr) -> UUID:
     try:
-        token_id = UUID(jwt.decode(token, _load_key(jwt_secret), [_ALGORITHM])["jti"])
+        return UUID(jwt.decode(token, _load_key(jwt_secret), [_ALGORITHM])["jti"])
     except (jwt.InvalidTokenError, KeyError, ValueError):
         raise UnauthenticatedError("The bearer token is invalid") from None
 
+
+async def authenticate_token(database: AsyncSession, token: str, jwt_secret: SecretStr) -> Identity:
+    """Resolve `token` with one query. At most once a day, also commit its renewed expiry."""
+    token_id = _decode_token_id(token, jwt_secret)
     now = get_current_time()
     connection = await database.connection()
     row = (await connection.execute(_SELECT_IDENTITY, {"token_id": token_id, "now": now})).first()

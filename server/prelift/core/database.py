@@ -1,18 +1,22 @@
 from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
 from contextlib import contextmanager
+from datetime import datetime
 from functools import cache
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
-from sqlalchemy import Executable, insert
+from sqlalchemy import ColumnElement, DateTime, Executable, insert, type_coerce
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
+from sqlalchemy.orm import Mapped
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 # A result row by column name, or a schema's input by field name.
 Values = dict[str, Any]
+
+TIMESTAMP = DateTime(timezone=True)
 
 # A reused statement keeps its cache key.
 _build_insert = cache(insert)
@@ -47,6 +51,11 @@ async def fetch_values(
     result = await connection.execute(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def select_timestamp(column: Mapped[Any]) -> ColumnElement[datetime]:
+    """Select `column` without SQLModel's conversion of each value to UTC, which asyncpg returns."""
+    return type_coerce(column, TIMESTAMP)
 
 
 async def insert_rows(

@@ -1,13 +1,13 @@
 from collections import Counter
 from datetime import date, timedelta
 
-from sqlalchemy import DateTime, Uuid, bindparam, select, true
+from sqlalchemy import Uuid, bindparam, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
-from prelift.core.database import fetch_values
+from prelift.core.database import TIMESTAMP, fetch_values
 from prelift.core.enums import ChecklistStatus, Role, SessionState
 from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_today
 from prelift.dashboard.schemas import DailyCheckCount, Dashboard, LockedOutTruck
@@ -50,7 +50,7 @@ _SELECT_SITE_COUNTS = select(_TRUCK_COUNTS, _CHECKLIST_COUNTS, _DRIVER_COUNT).jo
 
 # Day boundaries come from Python, since PostgreSQL may not know every time zone name.
 _DAY_NUMBER = func.width_bucket(
-    CheckSessionRow.finished_at, bindparam("day_starts", type_=ARRAY(DateTime(timezone=True)))
+    CheckSessionRow.finished_at, bindparam("day_starts", type_=ARRAY(TIMESTAMP))
 ).label("day_number")
 _SELECT_CHECK_COUNTS = (
     select(_DAY_NUMBER, col(CheckSessionRow.state), func.count().label("check_count"))

@@ -11,24 +11,22 @@ from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prelift.auth.identity import MemberContext
-from prelift.core.database import Values, fetch_values
+from prelift.core.database import Values, fetch_values, select_timestamp
 from prelift.core.enums import DefectStatus
 from prelift.core.errors import NotFoundError
 from prelift.core.time import convert_to_local
 from prelift.defects.attachments import ANSWER_PHOTOS, collect_notes
 from prelift.defects.queries import SELECT_DEFECT_RECORDS, Resolver
 from prelift.defects.schemas import MAX_RELATED_DEFECTS, Defect, DefectReport, DefectSummary
-from prelift.members.queries import get_user_summary
 from prelift.models import IS_OPEN_DEFECT, AnswerRow, DefectRow, TruckRow, UserRow
 from prelift.trucks.lockout import load_lockouts
-from prelift.trucks.queries import get_truck_summary
 
 _SELECT_REPORTS: Select[*tuple[Any, ...]] = SELECT_DEFECT_RECORDS.with_only_columns(
     col(DefectRow.id),
     col(DefectRow.session_id),
     col(DefectRow.truck_id),
     col(DefectRow.question_id),
-    col(DefectRow.reported_at),
+    select_timestamp(col(DefectRow.reported_at)),
     col(DefectRow.driver_id),
     col(UserRow.display_name).label("driver_name"),
     col(AnswerRow.note),
@@ -39,7 +37,7 @@ SELECT_DEFECTS = _SELECT_REPORTS.add_columns(
     col(DefectRow.category),
     col(DefectRow.texts),
     col(DefectRow.locks_out),
-    col(DefectRow.resolved_at),
+    select_timestamp(col(DefectRow.resolved_at)),
     col(DefectRow.resolved_note),
     col(DefectRow.resolved_by_id),
     col(Resolver.display_name).label("resolver_name"),
@@ -114,9 +112,12 @@ async def describe_defects(
             **_describe_report(row, member.time_zone),
             **_describe_resolution(row, member.time_zone),
             "org_id": member.org_id,
-            "truck": get_truck_summary(
-                row["truck_id"], row["fleet_number"], row["model"], row["deleted"]
-            ),
+            "truck": {
+                "id": row["truck_id"],
+                "fleet_number": row["fleet_number"],
+                "model": row["model"],
+                "deleted": row["deleted"],
+            },
             "related_defects": related_reports.get(row["id"], []),
             "truck_locked_out": bool(lockout_defect_ids),
             "lockout_defect_ids": lockout_defect_ids,
@@ -151,7 +152,7 @@ async def _load_related_reports(
 def _describe_report(row: Values, time_zone: ZoneInfo) -> Values:
     """Return the values of a DefectReport that are not columns of `row`."""
     return {
-        "driver": get_user_summary(row["driver_id"], row["driver_name"]),
+        "driver": {"id": row["driver_id"], "display_name": row["driver_name"]},
         "reported_at_local": convert_to_local(row["reported_at"], time_zone),
         "notes": collect_notes(row["note"], row["photos"]),
     }
@@ -163,6 +164,6 @@ def _describe_resolution(row: Values, time_zone: ZoneInfo) -> Values:
         return {"status": DefectStatus.OPEN, "resolved_by": None, "resolved_at_local": None}
     return {
         "status": DefectStatus.RESOLVED,
-        "resolved_by": get_user_summary(row["resolved_by_id"], row["resolver_name"]),
+        "resolved_by": {"id": row["resolved_by_id"], "display_name": row["resolver_name"]},
         "resolved_at_local": convert_to_local(row["resolved_at"], time_zone),
     }

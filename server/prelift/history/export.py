@@ -14,7 +14,7 @@ from prelift.auth.identity import MemberContext
 from prelift.core.database import SessionFactory, Values, fetch_values
 from prelift.defects.queries import list_session_records
 from prelift.history.export_rows import RowBuilder
-from prelift.history.listing import SELECT_HISTORY, build_filter_conditions, build_keyset_condition
+from prelift.history.listing import SELECT_HISTORY, build_conditions, build_cursor, build_parameters
 from prelift.history.schemas import HistoryFilter
 from prelift.history.spreadsheet import BYTE_ORDER_MARK, format_rows
 from prelift.localisation.translator import get_translator
@@ -52,20 +52,20 @@ async def stream_csv(
     language = builder.translator.language
     yield BYTE_ORDER_MARK + format_rows([builder.build_header()], language)
 
-    first_batch = _SELECT_EXPORT.where(*build_filter_conditions(manager, filters)).limit(BATCH_SIZE)
-    statement = first_batch
+    cursor = None
     while True:
+        parameters = build_parameters(filters, cursor, manager.time_zone)
+        statement = _SELECT_EXPORT.where(*build_conditions(manager, parameters)).limit(BATCH_SIZE)
         # A disconnect cancels here and not in a query, which would cost the pool its connection.
         await checkpoint()
         with CancelScope(shield=True):
             async with session_factory() as database:
-                checks = await fetch_values(database, statement)
+                checks = await fetch_values(database, statement, **parameters)
                 rows = await _build_rows(database, checks, builder)
         yield format_rows(rows, language)
         if len(checks) < BATCH_SIZE:
             return
-        is_older = build_keyset_condition(checks[-1]["finished_at"], checks[-1]["id"])
-        statement = first_batch.where(is_older)
+        cursor = build_cursor(checks[-1])
 
 
 async def _build_rows(

@@ -1,4 +1,3 @@
-from functools import lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,19 +12,13 @@ from prelift.core.enums import Role
 from prelift.core.errors import NotFoundError
 from prelift.core.sorting import get_natural_sort_key
 from prelift.core.time import convert_to_local, get_today
-from prelift.members.schemas import Member, MemberList, UserSummary
+from prelift.members.schemas import Member, MemberList
 from prelift.models import CheckSessionRow, CredentialRow, MemberRow, TruckRow, UserRow
 
 IS_ACTIVE = col(MemberRow.active).is_(True)
 IS_ACTIVE_MANAGER = IS_ACTIVE & (col(MemberRow.role) == Role.MANAGER)
 # Excludes former managers, or demoting a manager would be a way into their account.
 _IS_RESET_CODE_ALLOWED = IS_ACTIVE & (col(MemberRow.role) == Role.DRIVER) & ~col(MemberRow.demoted)
-
-
-@lru_cache(maxsize=2000)
-def get_user_summary(user_id: UUID, display_name: str) -> UserSummary:
-    """Return a shared instance, because the rows of a list repeat the same few users."""
-    return UserSummary(id=user_id, display_name=display_name)
 
 
 async def list_members(database: AsyncSession, manager: MemberContext) -> MemberList:

@@ -10,7 +10,6 @@ from prelift.auth.identity import MemberContext
 from prelift.check_sessions.queries import build_last_check_subquery
 from prelift.core.database import Values, fetch_values
 from prelift.core.time import convert_to_local, get_today
-from prelift.members.queries import get_user_summary
 from prelift.models import IS_OPEN_DEFECT, CheckSessionRow, DefectRow, TruckRow, UserRow
 from prelift.trucks.lockout import load_lockouts
 from prelift.trucks.queries import load_truck_values
@@ -57,7 +56,7 @@ async def _load_last_checks(database: AsyncSession, member: MemberContext) -> di
     checks = await fetch_values(database, statement)
     for check in checks:
         check["finished_at_local"] = convert_to_local(check["finished_at"], member.time_zone)
-        check["driver"] = get_user_summary(check["driver_id"], check["display_name"])
+        check["driver"] = {"id": check["driver_id"], "display_name": check["display_name"]}
     return {check["truck_id"]: check for check in checks}
 
 

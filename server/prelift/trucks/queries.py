@@ -1,4 +1,3 @@
-from functools import lru_cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -12,7 +11,7 @@ from prelift.core.errors import NotFoundError
 from prelift.core.sorting import get_natural_sort_key
 from prelift.models import ChecklistRow, SnapshotRow, TruckRow
 from prelift.trucks.lockout import select_locked_modules
-from prelift.trucks.schemas import AssignedChecklist, Truck, TruckSummary
+from prelift.trucks.schemas import AssignedChecklist, Truck
 
 _TRUCK_LIST_ADAPTER = TypeAdapter(list[Truck])
 _SELECT_VERSIONED_CHECKLISTS = (
@@ -26,12 +25,6 @@ _SELECT_VERSIONED_CHECKLISTS = (
     .join_from(ChecklistRow, SnapshotRow, IS_CURRENT_SNAPSHOT)
     .where(col(ChecklistRow.org_id) == bindparam("org_id"))
 )
-
-
-@lru_cache(maxsize=2000)
-def get_truck_summary(truck_id: UUID, fleet_number: str, model: str, deleted: bool) -> TruckSummary:
-    """Return a shared instance, because the rows of a list repeat the same few trucks."""
-    return TruckSummary(id=truck_id, fleet_number=fleet_number, model=model, deleted=deleted)
 
 
 async def list_trucks(
