@@ -7,7 +7,6 @@ import type { SessionDetail } from '@/api/schema';
 import { createCheckReport } from '@/documents/checkReport';
 import { loadReportPhotos } from '@/documents/reportPhotos';
 import type { HistoryFilter } from '@/domain/checkHistory';
-import { useDateFormatter } from '@/i18n/dateFormatter';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { useAccount, useApi } from './useAccount';
@@ -15,17 +14,15 @@ import { useServices } from './useRuntime';
 
 type ExportMutation<Input> = UseMutationResult<void, Error, Input>;
 
-export function useHistoryCsvExport(): ExportMutation<HistoryFilter> {
+/** `today` is the organisation's date, which names the file. */
+export function useHistoryCsvExport(today = ''): ExportMutation<HistoryFilter> {
   const { t } = useTranslation();
   const api = useApi();
-  const { documentExporter, clock } = useServices();
-  const { formatDate } = useDateFormatter();
+  const { documentExporter } = useServices();
   return useExportMutation(async (filter, signal) => {
-    // A later export must not overwrite a file that a mail draft still refers to.
-    const timestamp = formatDate(clock.getTime(), 'yyyy-MM-dd HH.mm.ss');
     await documentExporter.shareCsv(
       { ...(await api.getHistoryExportUrl(filter)), signal },
-      `${t('fleet.history.title')} ${timestamp}`,
+      `${t('fleet.history.title')} ${today}`,
     );
   });
 }

@@ -6,6 +6,7 @@ import { NetworkError } from '@/api/apiError';
 
 import { deviceDocumentExporter } from './deviceDocumentExporter';
 
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(),
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///rendered.pdf' })),
@@ -72,6 +73,17 @@ describe('downloads', () => {
       expect.stringMatching(/History\.csv$/),
       expect.objectContaining({ mimeType: 'text/csv' }),
     );
+  });
+
+  test('a second export with the same title keeps the first file', async () => {
+    mockDownload('\ufeffFirst\r\n');
+    await deviceDocumentExporter.shareCsv(request, 'History');
+    const firstFile = getDestination();
+
+    mockDownload('\ufeffSecond\r\n');
+    await deviceDocumentExporter.shareCsv(request, 'History');
+
+    expect(await firstFile.text()).toContain('First');
   });
 
   test.each([

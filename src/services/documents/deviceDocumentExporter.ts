@@ -18,7 +18,7 @@ const FILE_TYPES = {
 export const deviceDocumentExporter: DocumentExporter = {
   async sharePdf({ html, title }) {
     const file = prepareExportFile(createFileName(title, 'pdf'));
-    await new File(await renderPdf(html)).move(file, { overwrite: true });
+    await new File(await renderPdf(html)).move(file);
     await shareAsync(file.uri, { ...FILE_TYPES.pdf, dialogTitle: title });
   },
 
@@ -53,10 +53,10 @@ async function renderPdf(html: string): Promise<string> {
   return uri;
 }
 
-/** The file stays in the cache, because the receiving app may read it after the sheet closes. */
+/** Each file stays in its own cache directory, because a mail draft may read it much later. */
 function prepareExportFile(fileName: string): File {
-  const file = new File(Paths.cache, 'exports', fileName);
-  file.parentDirectory.create({ idempotent: true });
+  const file = new File(Paths.cache, 'exports', randomUUID(), fileName);
+  file.parentDirectory.create({ intermediates: true });
   return file;
 }
 

@@ -37,7 +37,7 @@ export function CheckHistoryScreen({
   // The dashboard's date keeps the period filter usable while another filter's page loads.
   const dashboard = useDashboard().data;
   const today = pages?.[0]?.today ?? dashboard?.today;
-  const csvExport = useHistoryCsvExport();
+  const csvExport = useHistoryCsvExport(today);
 
   const exportButton = csvExport.isPending ? (
     <ActivityIndicator aria-hidden color={colors.primary700} />

@@ -40,7 +40,7 @@ describe('the CSV export', () => {
     ]);
     expect(documentExporter.shareCsv).toHaveBeenCalledWith(
       expect.objectContaining({ url: 'https://example.com/export' }),
-      'Check history 2027-01-11 06.00.00',
+      `Check history ${TODAY}`,
     );
   });
 
