@@ -193,6 +193,7 @@ test('a new organisation', async ({ app, organisation, captureScreen }) => {
   await app.saveTruck();
   await captureScreen('fleet-truck-restore', t('fleet.restore.title'));
   await app.pressButton(t('fleet.restore.addAsNew'));
+  await captureScreen('fleet-trucks-saved', t('fleet.editor.saved', { fleetNumber: 'FL-1' }));
   await app.pressButton(t('fleet.assign.title'));
   await captureScreen('fleet-assign-no-checklist', t('fleet.setup.checklist'));
 });

@@ -29,10 +29,12 @@ export function StateMessage({
   children,
 }: StateMessageProps): ReactElement {
   const isCompact = useIsCompact();
+  // The red icon is the only status colour on a page that warns of a lock-out.
+  const hasIcon = !isTextLarge() || tone === 'danger';
   useAnnouncement(title);
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      {!isTextLarge() && <IconTile icon={icon} tone={tone} size={isCompact ? 'lg' : 'xl'} />}
+      {hasIcon && <IconTile icon={icon} tone={tone} size={isCompact ? 'lg' : 'xl'} />}
       <View style={styles.texts}>
         <Text role="heading" variant="title" isCentered>
           {title}

@@ -79,7 +79,7 @@ export function QuestionPickerScreen({
   const footer = (
     <View style={buttonRowStyles.row}>
       <Button
-        label={t('catalogue.questionEditor.newTitle')}
+        label={t('catalogue.picker.newQuestion')}
         icon={Plus}
         variant="outline"
         style={buttonRowStyles.button}
