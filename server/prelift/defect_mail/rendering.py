@@ -3,7 +3,6 @@ from email.message import EmailMessage
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from prelift.check_sessions.attachments import AttachmentIndex
 from prelift.defect_mail.attachments import PhotoAttachment, read_attachments
 from prelift.defect_mail.queries import DefectMail
 from prelift.localisation.translator import Translator, get_translator
@@ -68,13 +67,12 @@ def _list_properties(mail: DefectMail, translator: Translator) -> list[tuple[str
 def _describe_defects(
     mail: DefectMail, translator: Translator, attachments: Sequence[PhotoAttachment]
 ) -> list[dict[str, object]]:
-    attachment_index = AttachmentIndex(mail.declared_photos)
     return [
         {
             "status": record.status_key,
             "question": translator.select_text(record.defect.texts, mail.organisation.languages),
             "answer": translator.translate(f"answer.{record.answer.value}"),
-            "notes": attachment_index.get_notes(record.answer),
+            "notes": record.notes,
             "attachments": [
                 attachment
                 for attachment in attachments
