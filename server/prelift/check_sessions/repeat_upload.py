@@ -11,7 +11,7 @@ from prelift.check_sessions.queries import list_answers, list_photos
 from prelift.check_sessions.schemas import SessionReceipt, SessionUpload
 from prelift.check_sessions.validation import evaluate_upload
 from prelift.core.enums import SessionState
-from prelift.core.errors import ConflictError, ErrorCode
+from prelift.core.errors import ConflictError, ErrorCode, NotFoundError
 from prelift.live.publishing import publish_to_managers
 from prelift.live.schemas import DEFECTS_CHANGED
 from prelift.models import AnswerRow, CheckSessionRow, PhotoRow
@@ -29,9 +29,11 @@ async def merge_session(
     session = await database.get_one(
         CheckSessionRow, upload.id, with_for_update={"key_share": True}
     )
+    if session.org_id != sender.org_id:
+        raise NotFoundError(f"Session {upload.id} is not in the organisation", ["id"])
     answers = await list_answers(database, session.id)
     photos = await list_photos(database, [session.id])
-    if session.org_id != sender.org_id or not _is_same_check(session, answers, driver_id, upload):
+    if not _is_same_check(session, answers, driver_id, upload):
         raise ConflictError(
             ErrorCode.SESSION_CONFLICT,
             f"Session {upload.id} is stored with another driver, truck, checklist or answers",

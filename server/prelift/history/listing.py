@@ -14,6 +14,7 @@ from prelift.core.database import TIMESTAMP, Values, fetch_values, select_timest
 from prelift.core.enums import SessionState
 from prelift.core.pagination import Cursor, decode_cursor, encode_cursor
 from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_today
+from prelift.history.filter_ids import require_filter_ids
 from prelift.history.schemas import HistoryFilter, HistoryPage, HistoryQuery
 from prelift.models import CheckSessionRow, TruckRow, UserRow
 
@@ -61,6 +62,9 @@ async def list_history(
     parameters = build_parameters(query, cursor, member.time_zone)
     statement = _build_page_statement(member, tuple(parameters))
     rows = await fetch_values(database, statement, **parameters, limit=query.limit + 1)
+    # Any row proves that the ids exist.
+    if not rows:
+        await require_filter_ids(database, member.org_id, query)
     items = [build_history_item(row, member.time_zone) for row in rows[: query.limit]]
     return HistoryPage(
         items=items,

@@ -8,6 +8,7 @@ from prelift.core.database import Database, SessionFactory
 from prelift.core.parameters import PathId
 from prelift.core.time import get_today
 from prelift.history import detail, export, listing
+from prelift.history.filter_ids import require_filter_ids
 from prelift.history.schemas import HistoryFilter, HistoryPage, HistoryQuery, SessionDetail
 
 router = APIRouter(tags=["history"])
@@ -31,6 +32,7 @@ async def export_history(
     session_factory: SessionFactory,
 ) -> StreamingResponse:
     """Stream the matching checks as CSV in the caller's language, newest first."""
+    await require_filter_ids(database, manager.org_id, filters)
     builder = await export.create_row_builder(database, manager)
     file_name = builder.translator.translate("export.file_name", date=get_today(manager.time_zone))
     return StreamingResponse(

@@ -104,7 +104,9 @@ def test_next_organisation_sees_nothing_of_the_previous(org, other_org):
 
     assert other_org.get_member(driver)["lastCheck"] is None
     for user in (driver, other_org.manager):
-        assert user.list_values("/history", driverId=org.driver.id) == []
+        assert user.list_values("/history") == []
+        response = user.request("GET", "/history", params={"driverId": org.driver.id})
+        assert parse_error(response) == (404, "not_found", "driverId")
         for path in (f"/sessions/{check['id']}", f"/photos/{photo['id']}"):
             assert parse_error(user.request("GET", path)) == (404, "not_found")
 

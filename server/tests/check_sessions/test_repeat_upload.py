@@ -83,7 +83,7 @@ def test_other_organisation_cannot_reuse_the_id(other_org, shutdown):
     response = other_org.manager.request(
         "POST", "/sessions", other_org.build_check(id=shutdown["id"])
     )
-    assert parse_error(response) == CONFLICT
+    assert parse_error(response) == (404, "not_found", "id")
 
 
 def test_repeat_does_not_reopen_a_resolved_defect(org, shutdown):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.api import parse_error
+
 
 def test_row_summarises_the_check(org):
     receipt = org.upload_check(
@@ -109,9 +111,16 @@ def test_demoted_manager_no_longer_sees_other_checks(org):
     assert org.manager.list_values("/history") == []
 
 
-def test_filter_does_not_reach_another_organisation(org, other_org):
+@pytest.mark.parametrize("path", ["/history", "/history/export"])
+@pytest.mark.parametrize("field", ["truckId", "driverId"])
+def test_filter_by_another_organisations_id_gets_404(org, other_org, path, field):
     org.upload_check()
+    ids = {"truckId": org.truck["id"], "driverId": org.driver.id}
+    response = other_org.manager.request("GET", path, params={field: ids[field]})
+    assert parse_error(response) == (404, "not_found", field)
+
+
+def test_filter_without_a_match_gives_an_empty_page(org):
     assert (
-        other_org.manager.list_values("/history", truckId=org.truck["id"], driverId=org.driver.id)
-        == []
+        org.manager.list_values("/history", truckId=org.truck["id"], driverId=org.driver.id) == []
     )
