@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
+import { ToastAnchor } from '@/components/ui/ToastAnchor';
 import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { colors, spacing } from '@/theme';
 
@@ -40,6 +41,7 @@ export function ScreenFrame({
           style={[styles.footer, hasFooterDivider && styles.divided]}
           contentContainerStyle={[styles.footerContent, { paddingBottom }]}
         >
+          <ToastAnchor />
           {footer}
         </ScrollView>
       )}

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui';
-import { heights, radii, shadows, spacing, type Tone, tones } from '@/theme';
+import { useToastAnchorHeight } from '@/components/ui/ToastAnchor';
+import { useBottomPadding } from '@/components/ui/useBottomPadding';
+import { radii, shadows, spacing, type Tone, tones } from '@/theme';
 
 const VISIBILITY_MS = 3500;
 const PRESSABLE_VISIBILITY_MS = 8000;
-/** Covers a two-line title completely. */
-const TOAST_HEIGHT = heights.button + spacing.sm;
 
 interface NoticeProps {
   tone: Tone;
@@ -46,8 +45,8 @@ function renderNotice({
     <View
       style={[
         styles.toast,
-        { backgroundColor: tones[tone].background },
-        onPress ? styles.pressable : styles.passive,
+        { backgroundColor: tones[tone].background, borderColor: tones[tone].foreground },
+        !onPress && styles.passive,
       ]}
     >
       <Banner tone={tone} onPress={onPress && handlePress}>
@@ -59,21 +58,34 @@ function renderNotice({
 
 const toastConfig: ToastConfig = { notice: renderNotice };
 
+/** Shows toasts above the screen's bottom actions and above the keyboard. */
 export function ToastHost(): ReactElement {
-  const topOffset = useSafeAreaInsets().top + spacing.sm;
-  return <Toast type="notice" config={toastConfig} topOffset={topOffset} />;
+  const marginBottom = Math.max(useToastAnchorHeight(), useBottomPadding());
+  // The library avoids the keyboard only on iOS, and fixes its offset when a toast opens.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      <View style={[styles.area, { marginBottom }]}>
+        <Toast
+          type="notice"
+          config={toastConfig}
+          position="bottom"
+          bottomOffset={spacing.md}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  area: { flex: 1, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
-  // Below the title bar, so that it does not take a press meant for Back or Settings.
-  pressable: { marginTop: TOAST_HEIGHT + spacing.sm },
   toast: {
-    justifyContent: 'center',
-    minHeight: TOAST_HEIGHT,
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
-    borderRadius: radii.input,
+    borderWidth: 1,
+    borderRadius: radii.input + 1,
     boxShadow: shadows.raised,
   },
 });
