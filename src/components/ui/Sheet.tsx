@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  title: { flex: 1, paddingLeft: spacing.xs },
+  title: { flex: 1, minWidth: 0, paddingLeft: spacing.xs },
 });
