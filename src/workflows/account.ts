@@ -6,7 +6,7 @@ import { accountSchema } from '@/store/accountStore';
 import { getApiClient, removeCredential, updateCachedAccount } from '@/sync/credentials';
 import { parseResponse } from '@/sync/parseResponse';
 
-import { cancelOpenChecks, signInWithToken, signOut } from './authentication';
+import { cancelOpenChecks, fetchAccount, signOut, storeSignIn } from './authentication';
 import { type Runtime, synchronizeWithServer } from './runtime';
 
 interface UserAccess {
@@ -89,8 +89,10 @@ export async function leaveOrganisation(
   await sendOwnResults(runtime, userId);
   await runTokenReplacement(runtime, credentialId, async () => {
     const { token } = await api.leaveOrganisation(request);
-    // The user can have signed out and handed the phone on during the request.
-    if (runtime.stores.account.getAccount()?.id === userId) await signInWithToken(runtime, token);
+    const account = await fetchAccount(runtime, token);
+    // The user can have signed out and handed the phone on during either request.
+    if (runtime.stores.account.getAccount()?.id === userId)
+      await storeSignIn(runtime, token, account);
     await removeCredential(runtime, credentialId);
   });
 }

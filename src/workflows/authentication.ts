@@ -1,4 +1,4 @@
-import type { Language, PasswordReset, SignInRequest, SignUpRequest } from '@/api/schema';
+import type { Account, Language, PasswordReset, SignInRequest, SignUpRequest } from '@/api/schema';
 import { abandonSession } from '@/domain/checkSession';
 import { StorageError } from '@/domain/storageError';
 import { accountSchema } from '@/store/accountStore';
@@ -22,10 +22,21 @@ export async function resetPassword(runtime: Runtime, request: PasswordReset): P
   await signInWithToken(runtime, token);
 }
 
-export async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
-  const { services, stores } = runtime;
+async function signInWithToken(runtime: Runtime, token: string): Promise<void> {
+  await storeSignIn(runtime, token, await fetchAccount(runtime, token));
+}
+
+export function fetchAccount({ services }: Runtime, token: string): Promise<Account> {
   const credential = { getToken: async () => token, onUnauthorized: () => undefined };
-  const response = await services.createApiClient(credential).getAccount();
+  return services.createApiClient(credential).getAccount();
+}
+
+export async function storeSignIn(
+  runtime: Runtime,
+  token: string,
+  response: Account,
+): Promise<void> {
+  const { services, stores } = runtime;
   const account = parseResponse(accountSchema, response);
   const credentialId = services.createUuid();
   await services.tokenStorage.setToken(credentialId, token).catch(() => {

@@ -143,6 +143,18 @@ describe('while the response is pending', () => {
   });
 });
 
+test('a sign-out while the new account loads stays in effect', async () => {
+  const app = await TestRuntime.createSignedIn();
+  app.device.api.responseDelayMs = RESPONSE_DELAY_MS;
+  void leaveOrganisation(app.runtime, request);
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  await signOut(app.runtime);
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  expect(getAccountState(app).signedIn).toBeNull();
+});
+
 test('a lost response leads to the sign-in', async () => {
   const app = await TestRuntime.createSignedIn();
   const { api } = app.device;
