@@ -154,6 +154,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', beforeEach: 'readonly', jest: 'readonly' },
+    },
   },
 ]);

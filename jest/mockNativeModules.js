@@ -11,6 +11,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset reports a font scale of 2, which selects the layout for large text.
+beforeEach(() => {
+  const { Dimensions } = require('react-native');
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+});
+
 // FlashList renders no rows without a measured size. Its own jestSetup replaces the list with an
 // export that version 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
