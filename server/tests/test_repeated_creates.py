@@ -74,3 +74,10 @@ def test_other_organisations_id_gets_404(org, other_org, route, create):
     foreign_id = send_request(other_org, build_request(other_org, route))["id"]
     response = org.manager.request("POST", create.path, {**create.body, "id": foreign_id})
     assert parse_error(response) == (404, "not_found", "id")
+
+
+def test_repeated_starter_import_creates_one_draft(org, record_id):
+    expected_ids = [*org.manager.list_values("/checklists"), record_id]
+    import_starter = partial(org.manager.post, "/starter-checklists/lpg/import", {"id": record_id})
+    assert import_starter() == import_starter()
+    assert sorted(org.manager.list_values("/checklists")) == sorted(expected_ids)

@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import type {
   Checklist,
@@ -20,6 +21,7 @@ import { useApi } from './useAccount';
 import { useListCacheUpdate } from './useListCacheUpdate';
 import { useQuestionCacheReset } from './useQuestions';
 import { useRepeatableCreate } from './useRepeatableCreate';
+import { useServices } from './useRuntime';
 
 const CHECKLISTS_KEY = ['checklists'];
 
@@ -103,9 +105,17 @@ export function useImportStarterChecklist(): UseMutationResult<
   const api = useApi();
   const updateChecklistCache = useListCacheUpdate<Checklist>(CHECKLISTS_KEY);
   const resetQuestionCache = useQuestionCacheReset();
+  const { createUuid } = useServices();
+  // A repeat after a lost response carries the same ID, so it creates no second draft.
+  const pendingIdsRef = useRef(new Map<StarterChecklistKey, string>());
   return useMutation({
-    mutationFn: (key) => api.importStarterChecklist(key),
-    onSuccess({ checklist }) {
+    mutationFn(key) {
+      const id = pendingIdsRef.current.get(key) ?? createUuid();
+      pendingIdsRef.current.set(key, id);
+      return api.importStarterChecklist(key, { id });
+    },
+    onSuccess({ checklist }, key) {
+      pendingIdsRef.current.delete(key);
       updateChecklistCache(checklist);
       // The editor shows a question that the cache lacks as deleted.
       resetQuestionCache();

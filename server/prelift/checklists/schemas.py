@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from prelift.core.enums import ChecklistStatus, Intensity, Language
-from prelift.core.schemas import Name, Schema, SingleLine, UniqueItems
+from prelift.core.schemas import Name, RepeatableCreate, Schema, SingleLine, UniqueItems
 from prelift.core.time import LocalDateTime
-from prelift.questions.schemas import RepeatableCreate, SnapshotQuestion
+from prelift.questions.schemas import SnapshotQuestion
 from prelift.trucks.schemas import TruckSummary
 
 MAX_QUESTION_COUNT = 60

@@ -1,11 +1,19 @@
-"""The base class of all API schemas, and the text types that they share."""
+"""The base classes of the API schemas, and the text types that they share."""
 
 import re
 import unicodedata
 from collections.abc import Hashable
 from typing import Annotated, TypeVar
+from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT", bound=Hashable)
@@ -16,6 +24,15 @@ _UNSUPPORTED_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\ud
 
 class Schema(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+class RepeatableCreate(Schema):
+    # Excluded from dumps, which hold the record's content.
+    id: UUID = Field(
+        default_factory=uuid4,
+        exclude=True,
+        description="The new record's id. A repeat with it returns that record unchanged.",
+    )
 
 
 def clean_text(text: str) -> str:

@@ -1,11 +1,11 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import BeforeValidator, Field, StringConstraints
 
 from prelift.core.enums import AnswerValue, Language, NotOkAction
-from prelift.core.schemas import Schema, SingleLine
+from prelift.core.schemas import RepeatableCreate, Schema, SingleLine
 
 
 def _drop_blank_texts(texts: object) -> object:
@@ -20,15 +20,6 @@ QuestionText = Annotated[str, StringConstraints(min_length=3, max_length=200), S
 QuestionTexts = Annotated[
     dict[Language, QuestionText], Field(min_length=1), BeforeValidator(_drop_blank_texts)
 ]
-
-
-class RepeatableCreate(Schema):
-    # Excluded from dumps, which hold the record's content.
-    id: UUID = Field(
-        default_factory=uuid4,
-        exclude=True,
-        description="The new record's id. A repeat with it returns that record unchanged.",
-    )
 
 
 class QuestionCreate(RepeatableCreate):

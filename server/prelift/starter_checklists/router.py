@@ -8,6 +8,7 @@ from prelift.starter_checklists import service
 from prelift.starter_checklists.schemas import (
     StarterChecklistKey,
     StarterChecklistList,
+    StarterImport,
     StarterImportResult,
 )
 
@@ -24,10 +25,13 @@ async def list_starter_checklists(
 
 @router.post("/{key}/import", status_code=201)
 async def import_starter_checklist(
-    key: StarterChecklistKey, manager: CurrentManager, database: Database
+    key: StarterChecklistKey,
+    manager: CurrentManager,
+    database: Database,
+    body: StarterImport | None = None,
 ) -> StarterImportResult:
     """Create a draft. Questions from an earlier import are reused as they are now."""
-    result = await service.import_starter_checklist(database, manager, key)
+    result = await service.import_starter_checklist(database, manager, key, body or StarterImport())
     await publish_to_managers(database, manager.org_id, CATALOGUE_CHANGED)
     await database.commit()
     return result

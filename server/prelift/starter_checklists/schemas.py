@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from prelift.checklists.schemas import Checklist
-from prelift.core.schemas import Schema
+from prelift.core.schemas import RepeatableCreate, Schema
 
 
 class StarterChecklistKey(StrEnum):
@@ -23,6 +23,10 @@ class StarterChecklist(Schema):
 
 class StarterChecklistList(Schema):
     items: list[StarterChecklist]
+
+
+class StarterImport(RepeatableCreate):
+    pass
 
 
 class StarterImportResult(Schema):

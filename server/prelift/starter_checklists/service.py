@@ -18,6 +18,7 @@ from prelift.starter_checklists.catalogue import STARTER_CHECKLISTS, STARTER_QUE
 from prelift.starter_checklists.schemas import (
     StarterChecklist,
     StarterChecklistKey,
+    StarterImport,
     StarterImportResult,
 )
 
@@ -33,7 +34,7 @@ async def list_starter_checklists(database: AsyncSession, user_id: UUID) -> list
 
 
 async def import_starter_checklist(
-    database: AsyncSession, manager: MemberContext, key: StarterChecklistKey
+    database: AsyncSession, manager: MemberContext, key: StarterChecklistKey, request: StarterImport
 ) -> StarterImportResult:
     starter = STARTER_CHECKLISTS[key]
     await lock_organisation(database, manager.org_id)
@@ -43,6 +44,7 @@ async def import_starter_checklist(
         raise ConflictError(ErrorCode.QUESTION_ARCHIVED, f"Every question of {key} is archived")
 
     draft = ChecklistCreate(
+        id=request.id,
         name=starter.names[await get_language(database, manager.user_id)],
         area="",
         intensity=Intensity.NORMAL,

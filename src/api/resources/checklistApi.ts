@@ -9,6 +9,7 @@ import type {
   ChecklistWithdraw,
   StarterChecklistKey,
   StarterChecklistList,
+  StarterImport,
   StarterImportResult,
 } from '../schema';
 
@@ -22,7 +23,10 @@ export interface ChecklistApi {
   withdrawChecklist(checklistId: string, request: ChecklistWithdraw): Promise<Checklist>;
   duplicateChecklist(checklistId: string, request: ChecklistDuplicate): Promise<Checklist>;
   listStarterChecklists(): Promise<StarterChecklistList>;
-  importStarterChecklist(key: StarterChecklistKey): Promise<StarterImportResult>;
+  importStarterChecklist(
+    key: StarterChecklistKey,
+    request: StarterImport,
+  ): Promise<StarterImportResult>;
 }
 
 export function createChecklistApi(http: HttpClient): ChecklistApi {
@@ -41,7 +45,7 @@ export function createChecklistApi(http: HttpClient): ChecklistApi {
     duplicateChecklist: (id, data) =>
       http.sendRequest({ method: 'POST', url: `/checklists/${id}/duplicate`, data }),
     listStarterChecklists: () => http.sendRequest({ url: '/starter-checklists' }),
-    importStarterChecklist: (key) =>
-      http.sendRequest({ method: 'POST', url: `/starter-checklists/${key}/import` }),
+    importStarterChecklist: (key, data) =>
+      http.sendRequest({ method: 'POST', url: `/starter-checklists/${key}/import`, data }),
   };
 }

@@ -94,6 +94,7 @@ class Scenario:
             "createQuestion": {"id": str(uuid4())},
             "deleteChecklist": {"id": self._draft_id},
             "getTruckByModule": {"nfcModuleId": org.truck["nfcModuleId"]},
+            "importStarterChecklist": {"id": str(uuid4())},
             "signUp": {"email": generate_email()},
             "uploadSession": {"id": org.build_check()["id"]},
         }

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { ApiError } from '@/api/apiError';
+import { ApiError, NetworkError } from '@/api/apiError';
 import {
   buildChecklist,
   type CatalogueDevice,
   openCatalogue,
   openChecklists,
 } from '@/testing/catalogueSteps';
+import { pressButtons } from '@/testing/driverSteps';
 import { pressButton } from '@/testing/renderApp';
 
 jest.useFakeTimers();
@@ -14,7 +15,10 @@ jest.useFakeTimers();
 async function openStarters(device: CatalogueDevice, archivedQuestionIds: string[] = []) {
   const { handlers } = device.api;
   handlers.listStarterChecklists = async () => ({
-    items: [{ key: 'diesel', name: 'Diesel forklift', questionCount: 20 }],
+    items: [
+      { key: 'diesel', name: 'Diesel forklift', questionCount: 20 },
+      { key: 'lpg', name: 'LPG forklift', questionCount: 21 },
+    ],
   });
   handlers.importStarterChecklist = async (key) => {
     const checklist = buildChecklist({ id: key, name: 'Diesel forklift', status: 'draft' });
@@ -74,6 +78,21 @@ test('an import that failed offline can be repeated', async () => {
   await pressButton('Diesel forklift');
 
   expect(screen.getByText('Review before you publish')).toBeVisible();
+});
+
+test('all attempts to import one starter carry one ID, and another starter gets its own', async () => {
+  const { api } = await openStarters(await openChecklists());
+  const ids: unknown[] = [];
+  api.handlers.importStarterChecklist = async (_key, { id }) => {
+    ids.push(id);
+    throw new NetworkError('The response timed out');
+  };
+
+  await pressButtons('Diesel forklift', 'LPG forklift', 'Diesel forklift');
+
+  const [dieselId, lpgId] = ids;
+  expect(ids).toEqual([dieselId, lpgId, dieselId]);
+  expect(lpgId).not.toBe(dieselId);
 });
 
 test('explains a starter whose questions are all archived', async () => {
