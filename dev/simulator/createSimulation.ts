@@ -38,7 +38,7 @@ export async function createSimulation(
     connectivity: device.connectivity,
     clock: device.clock,
     createUuid: randomUUID,
-    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+    privacyPolicyUrl: 'https://prelift.example.com/privacy',
   };
   return { device, services };
 }
