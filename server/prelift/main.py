@@ -89,7 +89,7 @@ def create_api() -> FastAPI:
     """Create the routes and error handling, which need no settings."""
     app = FastAPI(
         title="Prelift",
-        version="0.1.0",
+        version="0.2.0",
         lifespan=manage_resources,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
