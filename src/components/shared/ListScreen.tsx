@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui';
+import { Button, type ButtonProps, FLOATING_BUTTON_CLEARANCE } from '@/components/ui';
 import { useBottomPadding } from '@/components/ui/useBottomPadding';
 import { spacing } from '@/theme';
 
@@ -17,6 +17,8 @@ interface ListScreenProps<Item> extends ScreenHeaderProps {
   query: QueryState<unknown>;
   /** The rows are a gap apart, unless `ItemSeparatorComponent` is null. */
   list: FlashListProps<Item>;
+  /** An action on the whole list, shown above its rows. */
+  listAction?: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
   emptyState: ReactElement;
   floatingButton?: ReactNode;
   footer?: ReactNode;
@@ -26,6 +28,7 @@ interface ListScreenProps<Item> extends ScreenHeaderProps {
 export function ListScreen<Item>({
   query,
   list,
+  listAction,
   emptyState,
   floatingButton,
   footer,
@@ -48,11 +51,16 @@ export function ListScreen<Item>({
           CellRendererComponent={ListCell}
           ItemSeparatorComponent={RowGap}
           ListHeaderComponent={
-            query.error ? (
-              <View style={styles.banner}>
-                <StaleDataBanner error={query.error} onRetry={() => void query.refetch()} />
-              </View>
-            ) : null
+            <>
+              {query.error && (
+                <View style={styles.banner}>
+                  <StaleDataBanner error={query.error} onRetry={() => void query.refetch()} />
+                </View>
+              )}
+              {listAction && (
+                <Button variant="ghost" size="sm" style={styles.action} {...listAction} />
+              )}
+            </>
           }
           {...list}
         />
@@ -76,6 +84,7 @@ function RowGap(): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.md },
+  action: { alignSelf: 'flex-end', marginBottom: spacing.md },
   placeholder: { flexGrow: 1, gap: spacing.md },
   gap: { height: spacing.md },
 });

@@ -1,6 +1,6 @@
 export { Badge, BadgeRow } from './Badge';
 export { Banner } from './Banner';
-export { Button } from './Button';
+export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { Field, FieldError } from './Field';

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Question } from '@/api/schema';
 import { CheckboxCard } from '@/components/shared/CheckboxCard';
 import { ListScreen } from '@/components/shared/ListScreen';
 import { showToast } from '@/components/shared/toast';
@@ -12,14 +11,11 @@ import { useUnsavedChangesGuard } from '@/components/shared/useUnsavedChangesGua
 import { Button } from '@/components/ui';
 import { addQuestions, MAXIMUM_QUESTION_COUNT, removeQuestion } from '@/domain/checklistEditing';
 import type { ScreenProps } from '@/navigation/routes';
-import { ListActionRow } from '@/screens/manager/parts/ListActionRow';
 
 import { buttonRowStyles } from './buttonRowStyles';
 import { NoQuestionsMessage } from '../questions/NoQuestionsMessage';
 import { QuestionSummary } from '../questions/QuestionSummary';
 import { useQuestionList } from '../questions/useQuestionList';
-
-type Row = 'selectAllAction' | Question;
 
 /** The selection is a route parameter, so that the question editor can add a new question to it. */
 export function QuestionPickerScreen({
@@ -30,8 +26,6 @@ export function QuestionPickerScreen({
   const { questionIds } = route.params;
   const [initialIds] = useState(questionIds);
   const list = useQuestionList(({ id, archived }) => !archived || initialIds.includes(id));
-  const { matchingQuestions } = list;
-  const rows: Row[] = matchingQuestions.length > 0 ? ['selectAllAction', ...matchingQuestions] : [];
   const allowLeaving = useUnsavedChangesGuard(questionIds.join() !== initialIds.join());
 
   function showLimitWarning(): void {
@@ -62,20 +56,6 @@ export function QuestionPickerScreen({
     navigation.popTo('ChecklistEditor', { pickedQuestionIds: questionIds }, { merge: true });
   }
 
-  function renderRow(row: Row): ReactElement {
-    return row === 'selectAllAction' ? (
-      <ListActionRow
-        icon={ListChecks}
-        label={t('catalogue.picker.selectAll')}
-        onPress={() => selectQuestions(matchingQuestions.map(({ id }) => id))}
-      />
-    ) : (
-      <CheckboxCard isChecked={questionIds.includes(row.id)} onPress={() => toggleQuestion(row.id)}>
-        <QuestionSummary question={row} />
-      </CheckboxCard>
-    );
-  }
-
   const footer = (
     <View style={buttonRowStyles.row}>
       <Button
@@ -98,13 +78,22 @@ export function QuestionPickerScreen({
       emptyState={
         list.hasQuestions ? list.noMatchesMessage : <NoQuestionsMessage onAdd={writeQuestion} />
       }
+      listAction={{
+        icon: ListChecks,
+        label: t('catalogue.picker.selectAll'),
+        onPress: () => selectQuestions(list.matchingQuestions.map(({ id }) => id)),
+      }}
       list={{
         ...list.listProps,
         extraData: questionIds,
-        data: rows,
-        keyExtractor: (row) => (typeof row === 'string' ? row : row.id),
-        getItemType: (row) => typeof row,
-        renderItem: ({ item }) => renderRow(item),
+        renderItem: ({ item }) => (
+          <CheckboxCard
+            isChecked={questionIds.includes(item.id)}
+            onPress={() => toggleQuestion(item.id)}
+          >
+            <QuestionSummary question={item} />
+          </CheckboxCard>
+        ),
       }}
       footer={list.hasQuestions && footer}
     />

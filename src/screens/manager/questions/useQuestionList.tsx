@@ -19,7 +19,7 @@ interface QuestionList {
   /** Whether the list has any question before the search and the category filter apply. */
   hasQuestions: boolean;
   matchingQuestions: Question[];
-  listProps: Pick<FlashListProps<Question>, 'data' | 'keyExtractor'>;
+  listProps: Omit<FlashListProps<Question>, 'renderItem'>;
   selectedCategory: string | undefined;
   toolbar: ReactNode;
   noMatchesMessage: ReactElement;

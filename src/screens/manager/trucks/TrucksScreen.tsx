@@ -2,7 +2,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TruckOverview } from '@/api/schema';
 import { ListScreen } from '@/components/shared/ListScreen';
 import { Chip, ChipRow, FloatingButton, SearchField } from '@/components/ui';
 import {
@@ -14,13 +13,10 @@ import {
 } from '@/domain/truckStatus';
 import { useTruckOverviews } from '@/hooks/useTrucks';
 import type { ScreenProps } from '@/navigation/routes';
-import { ListActionRow } from '@/screens/manager/parts/ListActionRow';
 import { useScrollReset } from '@/screens/manager/parts/useScrollReset';
 
 import { NoTrucksMessage } from './NoTrucksMessage';
 import { TruckCard } from './TruckCard';
-
-type Row = 'assignAction' | TruckOverview;
 
 export function TrucksScreen({ navigation, route }: ScreenProps<'Trucks'>): ReactElement {
   const { t } = useTranslation();
@@ -29,30 +25,12 @@ export function TrucksScreen({ navigation, route }: ScreenProps<'Trucks'>): Reac
   const [selectedFilter, setSelectedFilter] = useState<TruckFilter>(route.params?.filter ?? 'all');
   const { items: trucks = [], today = '' } = query.data ?? {};
   const matchingTrucks = searchTrucks(trucks, searchText);
-  const shownTrucks = sortByUrgency(filterTrucks(matchingTrucks, selectedFilter));
-  const rows: Row[] = shownTrucks.length > 0 ? ['assignAction', ...shownTrucks] : [];
   const hasTrucks = trucks.length > 0;
   const scrollResetProps = useScrollReset(`${selectedFilter}/${searchText}`);
 
   function clearFilters(): void {
     setSearchText('');
     setSelectedFilter('all');
-  }
-
-  function renderRow(row: Row): ReactElement {
-    return row === 'assignAction' ? (
-      <ListActionRow
-        icon={ClipboardCheck}
-        label={t('fleet.assign.title')}
-        onPress={() => navigation.navigate('AssignChecklist')}
-      />
-    ) : (
-      <TruckCard
-        truck={row}
-        today={today}
-        onPress={() => navigation.navigate('TruckDetail', { truckId: row.id })}
-      />
-    );
   }
 
   const toolbar = (
@@ -84,12 +62,22 @@ export function TrucksScreen({ navigation, route }: ScreenProps<'Trucks'>): Reac
       toolbar={(hasTrucks || query.isPending) && toolbar}
       query={query}
       emptyState={<NoTrucksMessage isFiltered={hasTrucks} onClearFilters={clearFilters} />}
+      listAction={{
+        icon: ClipboardCheck,
+        label: t('fleet.assign.title'),
+        onPress: () => navigation.navigate('AssignChecklist'),
+      }}
       list={{
         ...scrollResetProps,
-        data: rows,
-        keyExtractor: (row) => (typeof row === 'string' ? row : row.id),
-        getItemType: (row) => typeof row,
-        renderItem: ({ item }) => renderRow(item),
+        data: sortByUrgency(filterTrucks(matchingTrucks, selectedFilter)),
+        keyExtractor: (truck) => truck.id,
+        renderItem: ({ item }) => (
+          <TruckCard
+            truck={item}
+            today={today}
+            onPress={() => navigation.navigate('TruckDetail', { truckId: item.id })}
+          />
+        ),
       }}
       floatingButton={
         hasTrucks && (
