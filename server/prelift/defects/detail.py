@@ -20,6 +20,7 @@ from prelift.defects.queries import SELECT_DEFECT_RECORDS, Resolver
 from prelift.defects.schemas import MAX_RELATED_DEFECTS, Defect, DefectReport, DefectSummary
 from prelift.models import IS_OPEN_DEFECT, AnswerRow, DefectRow, TruckRow, UserRow
 from prelift.trucks.lockout import load_lockouts
+from prelift.trucks.queries import build_truck_summary
 
 _SELECT_REPORTS: Select[*tuple[Any, ...]] = SELECT_DEFECT_RECORDS.with_only_columns(
     col(DefectRow.id),
@@ -112,12 +113,7 @@ async def describe_defects(
             **_describe_report(row, member.time_zone),
             **_describe_resolution(row, member.time_zone),
             "org_id": member.org_id,
-            "truck": {
-                "id": row["truck_id"],
-                "fleet_number": row["fleet_number"],
-                "model": row["model"],
-                "deleted": row["deleted"],
-            },
+            "truck": build_truck_summary(row),
             "related_defects": related_reports.get(row["id"], []),
             "truck_locked_out": bool(lockout_defect_ids),
             "lockout_defect_ids": lockout_defect_ids,

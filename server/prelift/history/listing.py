@@ -17,6 +17,7 @@ from prelift.core.time import convert_to_local, get_day_end, get_day_start, get_
 from prelift.history.filter_ids import require_filter_ids
 from prelift.history.schemas import HistoryFilter, HistoryPage, HistoryQuery
 from prelift.models import CheckSessionRow, TruckRow, UserRow
+from prelift.trucks.queries import build_truck_summary
 
 VERY_FAST_SECONDS_PER_ANSWER = 2
 
@@ -113,12 +114,7 @@ def build_history_item(row: Values, time_zone: ZoneInfo) -> Values:
     duration_seconds = (row["finished_at"] - row["started_at"]).total_seconds()
     is_fast = 0 <= duration_seconds < VERY_FAST_SECONDS_PER_ANSWER * row["answer_count"]
     return row | {
-        "truck": {
-            "id": row["truck_id"],
-            "fleet_number": row["fleet_number"],
-            "model": row["model"],
-            "deleted": row["deleted"],
-        },
+        "truck": build_truck_summary(row),
         "driver": {"id": row["driver_id"], "display_name": row["display_name"]},
         "finished_at_local": convert_to_local(row["finished_at"], time_zone),
         "duration_seconds": int(duration_seconds) if duration_seconds >= 0 else None,

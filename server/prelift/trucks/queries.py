@@ -27,6 +27,16 @@ _SELECT_VERSIONED_CHECKLISTS = (
 )
 
 
+def build_truck_summary(row: Values) -> Values:
+    """Return the values of a TruckSummary from a row that is joined to its truck."""
+    return {
+        "id": row["truck_id"],
+        "fleet_number": row["fleet_number"],
+        "model": row["model"],
+        "deleted": row["deleted"],
+    }
+
+
 async def list_trucks(
     database: AsyncSession, org_id: UUID, *, deleted: bool = False, nfc_module_id: str | None = None
 ) -> list[Truck]:
